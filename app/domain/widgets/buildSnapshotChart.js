@@ -1,0 +1,31 @@
+import { extent } from 'd3-array';
+
+import { formatAxisDate } from '../../utils/formatDates';
+import { getChartPoints } from '../series';
+
+function getPointStyle({ value, isContext, isSpread }) {
+  if (value === null) return 'missing';
+  return isContext || isSpread ? 'faint' : 'solid';
+}
+
+/**
+ * Lays a series out for a widget. `level` and `baseline` (the level of zero) run from 0 at the
+ * bottom to 1 at the top, so the extension does no arithmetic on money.
+ */
+export function buildSnapshotChart({ figure, seriesKind, bucketUnit }) {
+  const points = getChartPoints(figure, seriesKind);
+  const [low, high] = extent([0, ...points.map((point) => point.value)]);
+  const getLevel = (value) => (high === low ? 0 : (value - low) / (high - low));
+  // A line needs two points, so a one-bar series is drawn as that bar.
+  const isLine = seriesKind === 'accumulative' && points.length > 1;
+  return {
+    kind: isLine ? 'line' : 'bars',
+    baseline: getLevel(0),
+    points: points.map((point) => ({
+      level: getLevel(point.value ?? 0),
+      style: getPointStyle(point),
+    })),
+    startLabel: formatAxisDate(points[0].startDate, bucketUnit),
+    endLabel: formatAxisDate(points.at(-1).endDate, bucketUnit),
+  };
+}
