@@ -1,0 +1,17 @@
+import { createSalesApi } from './createSalesApi';
+import { addDays } from '../../domain/dates';
+import { getReportCalendar } from '../../domain/reportCalendar';
+
+/**
+ * Resolves if `credential` can read sales reports. Listing apps proves neither the role nor the
+ * vendor number, so one published day is requested too.
+ */
+export async function testCredential({ credential, fetch }) {
+  const api = createSalesApi({ credential, fetch });
+  await api.listApps();
+  try {
+    await api.getDay(addDays(getReportCalendar(Date.now()).lastDueDate, -1));
+  } catch (error) {
+    if (error.kind !== 'noSales' && error.kind !== 'notYetAvailable') throw error;
+  }
+}

@@ -1,0 +1,48 @@
+import { Deflate } from 'pako';
+
+import { MAX_REPORT_BYTES } from '../../domain/reports/decodeReport';
+import { formatReportLines, REPORT_HEADER_LINE } from '../../domain/reports/formatSalesReport';
+import { throwIfAborted } from '../../utils/async';
+import { listReportRows, listStoredReports } from '../database/reports';
+
+function createPart() {
+  const part = { deflater: new Deflate({ gzip: true }), byteCount: 0 };
+  appendBytes(part, new TextEncoder().encode(REPORT_HEADER_LINE));
+  return part;
+}
+
+function appendBytes(part, bytes) {
+  part.deflater.push(bytes);
+  part.byteCount += bytes.length;
+}
+
+/**
+ * Resolves to `{ name, bytes }` gzip files that hold every stored report. Each inflates to at most
+ * `maxFileBytes`, so that Import accepts it. A report is never split between files.
+ */
+export async function exportHistory({
+  database,
+  today,
+  signal,
+  onProgress,
+  maxFileBytes = MAX_REPORT_BYTES,
+}) {
+  const reports = await database.read(listStoredReports);
+  const parts = [];
+  for (const [index, report] of reports.entries()) {
+    throwIfAborted(signal);
+    const rows = await database.read((connection) => listReportRows(connection, report.id));
+    const bytes = new TextEncoder().encode(formatReportLines({ ...report, rows }));
+    if (parts.length === 0 || parts.at(-1).byteCount + bytes.length > maxFileBytes) {
+      parts.push(createPart());
+    }
+    appendBytes(parts.at(-1), bytes);
+    onProgress({ completedCount: index + 1, totalCount: reports.length });
+  }
+
+  return parts.map(({ deflater }, index) => {
+    deflater.push(new Uint8Array(), true);
+    const suffix = parts.length > 1 ? `-part-${index + 1}-of-${parts.length}` : '';
+    return { name: `takings-history-${today}${suffix}.txt.gz`, bytes: deflater.result };
+  });
+}

@@ -1,0 +1,23 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: {
+    /** 'starting', 'ready', 'newerSchema' or 'failed'. */
+    status: 'starting',
+    hasCredential: false,
+    isOnline: true,
+    /** `{ text, isError }` while a toast is shown. */
+    toast: null,
+  },
+  reducers: {
+    mergeSession: (state, { payload }) => ({ ...state, ...payload }),
+    showToast: (state, { payload }) => ({ ...state, toast: { text: payload, isError: false } }),
+    showErrorToast: (state, { payload }) => ({ ...state, toast: { text: payload, isError: true } }),
+    hideToast: (state) => ({ ...state, toast: null }),
+  },
+});
+
+export const { mergeSession, showToast, showErrorToast, hideToast } = sessionSlice.actions;
+
+export const selectHasCredential = (state) => state.session.hasCredential;
