@@ -1,0 +1,121 @@
+import { extent, max } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { AreaLine } from './AreaLine';
+import { Bars } from './Bars';
+import { layOutBars } from './buildBarPath';
+import { DateAxis, ValueAxis } from './ChartAxes';
+import { TEXT_STYLES } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+
+const TOP_INSET = 10;
+const DATE_AXIS_HEIGHT = 24;
+const AXIS_CHARACTER_WIDTH = 7;
+const TICK_SPACING = 56;
+
+function getBarStyle(point, index, selectedIndex) {
+  if (point.value === null) return 'missing';
+  if (index === selectedIndex) return 'solid';
+  if (point.isContext) return 'context';
+  return point.isSpread || selectedIndex !== null ? 'faint' : 'solid';
+}
+
+function createValueScale(points, baseY, { isLine, isAverage }) {
+  const values = points.map((point) => point.value).filter((value) => value !== null);
+  const [low, high] = extent(isLine && isAverage && values.length > 0 ? values : [0, ...values]);
+  const tickCount = Math.max(2, Math.floor(baseY / TICK_SPACING));
+  const scale = scaleLinear([low, high === low ? low + 1 : high], [baseY, TOP_INSET]).nice(
+    tickCount,
+  );
+  const hasValues = values.some((value) => value !== 0);
+  return { scale, tickValues: hasValues ? scale.ticks(tickCount) : [0] };
+}
+
+/**
+ * Bars, or a line if `isLine`, with both axes. It fills its parent, to at least `minHeight`. The
+ * value axis includes zero, except for a line of averages.
+ *
+ * @param renderOverlay Receives the plot's `{ width }` and returns a view to lay over it.
+ */
+export function SeriesChart({
+  points,
+  bucketUnit,
+  formatValue,
+  isLine = false,
+  isAverage = false,
+  selectedIndex = null,
+  minHeight,
+  renderOverlay,
+}) {
+  const { colors, fontScale } = useTheme();
+  const [size, onLayout] = useLayoutSize();
+  const bottomY = size.height - DATE_AXIS_HEIGHT;
+  const { scale, tickValues } = createValueScale(points, bottomY, { isLine, isAverage });
+  const ticks = tickValues
+    .map((value) => ({ y: scale(value), text: value === 0 ? '0' : formatValue(value, 'axis') }))
+    .filter((tick, index, allTicks) => tick.text !== allTicks[index - 1]?.text);
+  const characterWidth = AXIS_CHARACTER_WIDTH * Math.min(fontScale, TEXT_STYLES.axis.maxScale);
+  const width = size.width - max(ticks, (tick) => tick.text.length) * characterWidth - 10;
+  const baseY = Math.min(scale(0), bottomY);
+  const { getCenter } = layOutBars(points.length, width);
+  const getY = (point) => (point.value === null ? null : scale(point.value));
+  const paints = {
+    solid: { fill: colors.accent },
+    faint: { fill: colors.accent, opacity: 0.38 },
+    context: { fill: colors.mutedFill },
+    missing: { fill: colors.mutedFill },
+  };
+
+  return (
+    <View style={[styles.chart, { minHeight }]} onLayout={onLayout}>
+      {size.width > 0 && (
+        <View style={StyleSheet.absoluteFill} aria-hidden>
+          <Svg width={width} height={size.height}>
+            {ticks.map(({ y }) => (
+              <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
+            ))}
+            {isLine && selectedIndex !== null && (
+              <Line
+                x1={getCenter(selectedIndex)}
+                x2={getCenter(selectedIndex)}
+                y1={TOP_INSET}
+                y2={bottomY}
+                stroke={colors.mutedFill}
+              />
+            )}
+            {isLine ? (
+              <AreaLine
+                points={points.map((point, index) => ({ x: getCenter(index), y: getY(point) }))}
+                width={width}
+                baseY={baseY}
+                color={colors.accent}
+                stubPaint={paints.missing}
+                markerIndex={selectedIndex ?? points.length - 1}
+              />
+            ) : (
+              <Bars
+                bars={points.map((point, index) => ({
+                  y: getY(point),
+                  style: getBarStyle(point, index, selectedIndex),
+                }))}
+                width={width}
+                baseY={baseY}
+                paints={paints}
+              />
+            )}
+          </Svg>
+          <ValueAxis ticks={ticks} />
+          <DateAxis points={points} bucketUnit={bucketUnit} width={width} />
+        </View>
+      )}
+      {size.width > 0 && renderOverlay?.({ width })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexGrow: 1 },
+});

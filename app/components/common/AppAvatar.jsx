@@ -1,0 +1,31 @@
+import { sum } from 'd3-array';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { AVATAR_COLORS, WHITE } from '../../constants/theme';
+
+const INITIAL_PATTERN = /[\p{L}\p{N}]/u;
+
+/** An app's coloured initial. The colour follows the SKU, so it is the same on every screen. */
+export function AppAvatar({ sku, name }) {
+  const hash = sum([...sku], (character, index) => character.codePointAt(0) * (index + 1));
+  const backgroundColor = AVATAR_COLORS[hash % AVATAR_COLORS.length];
+  return (
+    <View style={[styles.avatar, { backgroundColor }]} aria-hidden>
+      <AppText variant="section" weight="bold" maxScale={1} style={styles.initial}>
+        {INITIAL_PATTERN.exec(name)?.[0].toUpperCase()}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    width: 40,
+    height: 40,
+    borderRadius: 11,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  initial: { color: WHITE },
+});

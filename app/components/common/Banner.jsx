@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { RADII, SIZES, TONES } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+
+/** A tinted message with an optional `{ label, onPress }` action. `children` go below its text. */
+export function Banner({ tone, icon, title, text, action, children }) {
+  const { colors, isLargeText } = useTheme();
+  const { foreground, background } = TONES[tone];
+  const isActionBelow = isLargeText || Boolean(text);
+  const actionButton = action && (
+    <Touchable
+      label={action.label}
+      onPress={action.onPress}
+      style={[styles.action, isActionBelow && styles.actionBelow]}
+    >
+      <AppText variant="secondary" weight="semiBold" color={foreground}>
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
+  return (
+    <View
+      role={tone === 'negative' ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} color={foreground} />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="secondary" weight={text ? 'semiBold' : 'medium'} color={foreground}>
+          {title}
+        </AppText>
+        {text ? (
+          <AppText variant="caption" color={foreground}>
+            {text}
+          </AppText>
+        ) : null}
+        {children}
+        {isActionBelow && actionButton}
+      </View>
+      {!isActionBelow && actionButton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    gap: 8,
+    paddingHorizontal: 12,
+    borderRadius: RADII.field,
+  },
+  icon: { height: SIZES.touchTarget, justifyContent: 'center' },
+  texts: { flex: 1, justifyContent: 'center', paddingVertical: 12 },
+  action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
+  actionBelow: { alignSelf: 'flex-start', marginTop: -6, marginBottom: -12 },
+});

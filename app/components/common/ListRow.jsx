@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { useTheme } from '../../context/ThemeContext';
+
+/**
+ * A row of a ListCard. With `onPress` it is a button with a chevron; with `isSelected` defined too,
+ * it is a choice with a check mark.
+ */
+export function ListRow({
+  leading,
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = 'secondaryText',
+  value,
+  trailing,
+  isSelected,
+  hasChevron = true,
+  onPress,
+}) {
+  const { isNarrow } = useTheme();
+  const isChoice = isSelected !== undefined;
+  const isValueBelow = isNarrow && Boolean(leading);
+  const valueText = value && (
+    <AppText
+      variant="secondary"
+      color="secondaryText"
+      numberOfLines={2}
+      style={!isValueBelow && styles.value}
+    >
+      {value}
+    </AppText>
+  );
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText weight="medium" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color={subtitleColor}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {isValueBelow && valueText}
+      </View>
+      {!isValueBelow && valueText}
+      {trailing}
+      {isSelected && <Icon name="check" size={20} color="accentText" />}
+      {onPress && hasChevron && !isChoice && <Icon name="chevron-right" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      label={[title, subtitle, value].filter(Boolean).join(', ')}
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
+  texts: { flex: 1 },
+  value: { maxWidth: '55%', textAlign: 'right' },
+});

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Banner } from './Banner';
+import { enterLiveMode } from '../../store/accountThunks';
+import { selectHasCredential } from '../../store/sessionSlice';
+import { selectIsDemo } from '../../store/settingsSlice';
+
+export function SampleDataBanner() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isDemo = useSelector(selectIsDemo);
+  const hasCredential = useSelector(selectHasCredential);
+  if (!isDemo) return null;
+  const action = hasCredential
+    ? { label: 'Show my sales', onPress: () => dispatch(enterLiveMode()) }
+    : { label: 'Connect account', onPress: () => navigation.navigate('KeySetup') };
+  return <Banner tone="sample" icon="info" title="Sample data" action={action} />;
+}

@@ -1,0 +1,97 @@
+import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES, SPACING } from '../../constants/theme';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+
+/**
+ * The frame of every screen: safe areas, gutters and keyboard avoidance around a fixed `header`, a
+ * scrolling body and a fixed `footer`. The body is `children`; with `listProps` it is a virtualized
+ * list, and `children` scroll above its rows.
+ *
+ * @param aside A second pane on the right, for a wide window. It scrolls by itself.
+ * @param isTab The tab bar, not this screen, then covers the bottom safe area.
+ * @param isFullWidth Otherwise the content keeps a readable width.
+ */
+export function Screen({
+  header,
+  footer,
+  listProps,
+  aside,
+  isTab,
+  isFullWidth,
+  refreshControl,
+  children,
+}) {
+  const styles = useStyles();
+  const { gutter, hasSidebar } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = isTab && !hasSidebar ? 0 : insets.bottom;
+  const column = [
+    styles.column,
+    { paddingHorizontal: gutter },
+    !isFullWidth && { maxWidth: SIZES.readableWidth + 2 * gutter },
+  ];
+  const bottomPadding = { paddingBottom: SPACING.gutter + (footer ? 0 : bottomInset) };
+  const scrollProps = {
+    style: styles.scroll,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
+    refreshControl,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" enabled={!isTab} style={styles.screen}>
+      <View style={[column, styles.header, { paddingTop: insets.top + (hasSidebar ? 20 : 8) }]}>
+        {header}
+      </View>
+      <View style={styles.panes}>
+        {listProps ? (
+          <FlatList
+            {...scrollProps}
+            contentContainerStyle={[column, bottomPadding]}
+            initialNumToRender={14}
+            ListHeaderComponent={
+              children ? <View style={styles.listHeader}>{children}</View> : null
+            }
+            {...listProps}
+          />
+        ) : (
+          <ScrollView {...scrollProps} contentContainerStyle={[column, styles.body, bottomPadding]}>
+            {children}
+          </ScrollView>
+        )}
+        {aside && (
+          <View
+            style={[
+              styles.aside,
+              bottomPadding,
+              { marginLeft: SPACING.gutter - gutter, paddingRight: gutter },
+            ]}
+          >
+            {aside}
+          </View>
+        )}
+      </View>
+      {footer && (
+        <View
+          style={[column, styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.gap) }]}
+        >
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { gap: SPACING.gap, paddingBottom: 8 },
+  panes: { flex: 1, flexDirection: 'row' },
+  scroll: { flex: 4 },
+  aside: { flex: 3, paddingTop: 4 },
+  body: { flexGrow: 1, gap: SPACING.gap, paddingTop: 4 },
+  listHeader: { gap: SPACING.gap, paddingTop: 4, paddingBottom: SPACING.gap },
+  footer: { gap: 10, paddingTop: 10 },
+}));

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/common/Button';
+import { Card, ListCard } from '../../components/common/Card';
+import { IconBadge } from '../../components/common/IconBadge';
+import { ListRow } from '../../components/common/ListRow';
+import { TaskProgress } from '../../components/common/TaskProgress';
+import { useHistoryExport } from '../../hooks/useHistoryExport';
+
+export function ExportCard() {
+  const { progress, start, cancel } = useHistoryExport();
+  if (progress) {
+    return (
+      <Card style={styles.card}>
+        <TaskProgress title="Exporting" progress={progress} />
+        <Button label="Cancel export" variant="secondary" isCompact onPress={cancel} />
+      </Card>
+    );
+  }
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconBadge icon="share" />}
+        title="Export history"
+        subtitle="A backup that Import reads back. It holds no key."
+        onPress={start}
+      />
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+});
