@@ -1,0 +1,40 @@
+import { SECOND_VENDOR_NUMBER, TEST_CREDENTIAL } from './testKey';
+import { getYearRange, listDates } from '../../app/domain/dates';
+import { createSampleSalesApi } from '../../app/services/demo/createSampleSalesApi';
+
+const LONG_APP_NAME = 'Pocket Tides – Tide Charts, Moon Phases & Marine Forecast Pro';
+
+/** Builds a SalesApi from `listRows(date)`. Its yearly reports are the sum of its days. */
+export function createVendor(apps, listRows) {
+  return {
+    listApps: async () => apps,
+    getDay: async (date) => listRows(date),
+    getYear: async (year) =>
+      (await Promise.all(listDates(getYearRange(year)).map(listRows))).flat(),
+  };
+}
+
+/**
+ * The test key's vendors: the demo's sample data, and a second vendor with one of its apps. With
+ * `hasExtremeValues`, one app has a 60-character name and sales are 400 times as large.
+ */
+export function createSampleVendors(today, { hasExtremeValues = false } = {}) {
+  const sampleApi = createSampleSalesApi(today);
+  const mapRows = (transform) => async (date) => transform(await sampleApi.getDay(date));
+  const listExtremeApps = async () =>
+    (await sampleApi.listApps()).map((app) =>
+      app.sku === 'TIDES' ? { ...app, name: LONG_APP_NAME } : app,
+    );
+  return {
+    [TEST_CREDENTIAL.vendorNumber]: hasExtremeValues
+      ? createVendor(
+          listExtremeApps(),
+          mapRows((rows) => rows.map((row) => ({ ...row, units: row.units * 400 }))),
+        )
+      : sampleApi,
+    [SECOND_VENDOR_NUMBER]: createVendor(
+      [],
+      mapRows((rows) => rows.filter((row) => row.appSku === 'LIFTLOG')),
+    ),
+  };
+}

@@ -1,0 +1,29 @@
+import '../../app/polyfills/intl';
+
+import { getRandomValues } from 'node:crypto';
+
+import { NOW } from './reportData';
+import { createCrypto } from '../../app/polyfills/createCrypto';
+
+// Tests sign tokens with the phone's polyfill, not with Node's Web Crypto.
+Object.defineProperty(globalThis, 'crypto', {
+  value: createCrypto((bytes) => getRandomValues(bytes)),
+});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Each test starts at NOW. Time then passes at its real speed unless the test advances it.
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: NOW,
+    advanceTimers: 1,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
