@@ -25,6 +25,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   testTimeout: 120_000,
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     presetPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
     ...otherPatterns,
