@@ -8,15 +8,16 @@ function deleteIfPresent(file) {
 
 export const files = {
   /**
-   * Resolves to `{ name, size, readBytes, deleteCopy }[]`, empty if cancelled. The picker copies
-   * each file into the cache, so the caller must call `deleteCopy` when it is done.
+   * Resolves to `{ name, size, readBytes, deleteCopy }[]`, empty if cancelled. iOS copies each
+   * file into the app's temporary directory, so the caller must call `deleteCopy` when it is done.
    */
   async pickFiles({ multiple }) {
     // The picker filters by MIME type only, and .p8 and .gz files have no reliable one.
     const { assets } = await getDocumentAsync({
       type: '*/*',
       multiple,
-      copyToCacheDirectory: true,
+      // With `true`, the result names a second copy, and the first one could not be deleted.
+      copyToCacheDirectory: false,
     });
     return (assets ?? []).map(({ name, uri }) => {
       const file = new File(uri);
