@@ -39,7 +39,9 @@ module.exports = {
     },
   },
   plugins: [
+    // Mods run in reverse order, so these two come first to remove what the other plugins add.
     './plugins/withLocalNotificationsOnly',
+    './plugins/withoutBackgroundFetch',
     '@bacons/apple-targets',
     'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
