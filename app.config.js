@@ -44,6 +44,9 @@ module.exports = {
     './plugins/withoutBackgroundFetch',
     '@bacons/apple-targets',
     'expo-background-task',
+    // An app built with Xcode 27 crashes at launch unless it adopts the scene life cycle.
+    // JavaScript then starts with the scene, so a background task runs only in a suspended app.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
