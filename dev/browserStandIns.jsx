@@ -1,5 +1,6 @@
 // Stand-ins for what a browser lacks and Expo Go has.
 import { getDocumentAsync } from 'expo-document-picker';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useTextStyle } from '../app/components/common/AppText';
 import { useTheme } from '../app/context/ThemeContext';
@@ -46,4 +47,27 @@ function TimePicker({ value, label, onChange }) {
   );
 }
 
-export const browserStandIns = { files, TimePicker, playSelectionHaptic: () => {} };
+/** The shape of iOS's switch, in place of react-native-web's Material one. */
+function Switch({ value, trackColor, onValueChange, 'aria-label': label }) {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onValueChange(!value)}
+      style={[
+        styles.track,
+        { backgroundColor: trackColor[value], alignItems: value ? 'flex-end' : 'flex-start' },
+      ]}
+    >
+      <View style={styles.thumb} />
+    </Pressable>
+  );
+}
+
+export const browserStandIns = { files, Switch, TimePicker, playSelectionHaptic: () => {} };
+
+const styles = StyleSheet.create({
+  track: { width: 51, padding: 2, borderRadius: 16 },
+  thumb: { width: 27, height: 27, borderRadius: 14, backgroundColor: 'white' },
+});

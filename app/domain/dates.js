@@ -1,7 +1,8 @@
-// Calendar arithmetic on `YYYY-MM-DD` strings. It runs in UTC, so the device time zone has no effect.
-import { UTCDate } from '@date-fns/utc';
+// Calendar arithmetic on `YYYY-MM-DD` strings. The device time zone has no effect on it.
 import { range } from 'd3-array';
 import { addMonths as addMonthsToInstant } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 const MS_PER_DAY = 86_400_000;
 
@@ -33,7 +34,7 @@ export function addDays(date, dayCount) {
 
 /** Clamps to the last day of the target month: 31 August minus 6 months is the end of February. */
 export function addMonths(date, monthCount) {
-  return addMonthsToInstant(new UTCDate(date), monthCount).toISOString().slice(0, 10);
+  return formatISO(addMonthsToInstant(parseISO(date), monthCount), { representation: 'date' });
 }
 
 export function listDates(dateRange) {

@@ -15,7 +15,9 @@ export function createValueFormatter(metric, currency) {
 export function describeChange(metric, { value, previousValue, change }) {
   if (change === null) return null;
   const isRating = METRICS[metric].unit === 'rating';
-  const difference = isRating ? Math.round((value - previousValue) * 10) / 10 : change;
+  const difference = isRating
+    ? (Math.round(value * 10) - Math.round(previousValue * 10)) / 10
+    : change;
   const magnitude = Math.abs(difference);
   const text = isRating ? formatValue(magnitude, { unit: 'rating' }) : formatPercent(magnitude);
   if (magnitude < MIN_VISIBLE_CHANGE) return { direction: 'flat', text, spokenText: 'unchanged' };
@@ -35,12 +37,13 @@ export function describeComparison(metric, figures) {
   if (!isAvailable) return UNAVAILABLE_TEXT;
   if (figures.isPartial) return describeLoadedDays(figures);
   if (noChangeReason === 'lifetime') return 'Lifetime has no previous period';
+  const preposition = figures.period === 'yesterday' ? 'on' : 'in';
   const previousPeriod = `the previous ${PERIODS[figures.period].duration}`;
   if (noChangeReason === 'previousPartial')
-    return `No comparison: days are missing in ${previousPeriod}`;
+    return `No comparison: reports are missing for ${previousPeriod}`;
   const previousText = createValueFormatter(metric, figures.currency)(previousValue);
   const suffix = noChangeReason === 'previousNotPositive' ? ', so no change is shown' : '';
-  return `${previousText} in ${previousPeriod}${suffix}`;
+  return `${previousText} ${preposition} ${previousPeriod}${suffix}`;
 }
 
 /** Names the amounts that have no exchange rate, or returns null if there are none. */

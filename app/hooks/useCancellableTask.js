@@ -1,5 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { throttle } from '../utils/throttle';
+
+const PROGRESS_INTERVAL_MS = 150;
+
 /**
  * Runs one long task at a time. `run(task)` calls `task({ signal, onProgress })`; `progress` is
  * null when none is running. Unmounting cancels it.
@@ -13,7 +17,10 @@ export function useCancellableTask() {
     controllerRef.current = new AbortController();
     setProgress({ completedCount: 0, totalCount: 0 });
     try {
-      return await task({ signal: controllerRef.current.signal, onProgress: setProgress });
+      return await task({
+        signal: controllerRef.current.signal,
+        onProgress: throttle(setProgress, PROGRESS_INTERVAL_MS),
+      });
     } finally {
       setProgress(null);
     }

@@ -3,17 +3,16 @@ import { endSync, setSyncPause, setSyncProgress, startSync } from './syncSlice';
 import { isSyncStale } from '../domain/isSyncStale';
 import { getProperties } from '../services/database/properties';
 import { refreshReports } from '../services/sync/refreshReports';
+import { throttle } from '../utils/throttle';
 
 // Figures fill in during a sync, but not once for each report.
 const RELOAD_INTERVAL_MS = 1000;
 
 async function runRefresh(dispatch, services, signal) {
-  let reloadedAt = 0;
+  const reloadFigures = throttle(() => dispatch(invalidateReports()), RELOAD_INTERVAL_MS);
   const onProgress = (progress) => {
     dispatch(setSyncProgress(progress));
-    if (progress.completedCount === 0 || Date.now() - reloadedAt < RELOAD_INTERVAL_MS) return;
-    reloadedAt = Date.now();
-    dispatch(invalidateReports());
+    if (progress.completedCount > 0) reloadFigures();
   };
   const onPause = (pausedUntil) => dispatch(setSyncPause(pausedUntil));
 

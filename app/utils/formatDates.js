@@ -1,6 +1,6 @@
-import { UTCDate } from '@date-fns/utc';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getMonthRange, getRangeKey, getYear, getYearRange, toEpochDay } from '../domain/dates';
 
@@ -8,7 +8,7 @@ const MAX_DAYS_WITHOUT_YEAR = 200;
 
 /** Formats a `YYYY-MM-DD` date with a date-fns pattern, whatever the device time zone. */
 export function formatDate(date, pattern = 'd MMM yyyy') {
-  return format(new UTCDate(date), pattern);
+  return format(parseISO(date), pattern);
 }
 
 export function formatDateRange({ startDate, endDate }, pattern = 'd MMM yyyy') {

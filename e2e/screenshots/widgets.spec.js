@@ -27,7 +27,6 @@ test('widget designer', async ({ app, capture, scrollDown }) => {
   await app.chooseOption('Scope', 'Pocket Tides');
   await app.choose('Accumulative');
   await app.choose('Medium');
-  await app.page.clock.fastForward(3000);
   await capture('editor');
   await app.press('Save');
 
@@ -43,7 +42,6 @@ test('widget designer', async ({ app, capture, scrollDown }) => {
   await app.choose('Rectangular');
   await capture('editor-lock-screen');
   await app.press('Save');
-  await app.page.clock.fastForward(3000);
   await capture('widgets');
   await app.press(/^Edit Downloads/);
   await app.press('Delete');

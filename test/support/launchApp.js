@@ -14,7 +14,7 @@ const DEFAULT_QUERY = { scope: ACCOUNT_SCOPE, period: 'last30Days', currency: 'U
 
 export async function launchApp(device = createTestDevice()) {
   const services = device.launch();
-  const { dispatch, getState } = createAppStore(services);
+  const { dispatch, getState, subscribe } = createAppStore(services);
   await dispatch(startApp());
 
   const read = (task) => services.storage.read(getState().settings.mode, task);
@@ -32,6 +32,7 @@ export async function launchApp(device = createTestDevice()) {
     services,
     dispatch,
     getState,
+    subscribe,
     read,
     refresh: () => dispatch(refresh()),
     getFigures: createLoader(loadFigures),

@@ -26,10 +26,8 @@ function getBarStyle(point, index, selectedIndex) {
 function createValueScale(points, baseY, { isLine, isAverage }) {
   const values = points.map((point) => point.value).filter((value) => value !== null);
   const [low, high] = extent(isLine && isAverage && values.length > 0 ? values : [0, ...values]);
-  const tickCount = Math.max(2, Math.floor(baseY / TICK_SPACING));
-  const scale = scaleLinear([low, high === low ? low + 1 : high], [baseY, TOP_INSET]).nice(
-    tickCount,
-  );
+  const tickCount = Math.max(3, Math.floor(baseY / TICK_SPACING));
+  const scale = scaleLinear([low, high === low ? low + 1 : high], [baseY, TOP_INSET]).nice();
   const hasValues = values.some((value) => value !== 0);
   return { scale, tickValues: hasValues ? scale.ticks(tickCount) : [0] };
 }

@@ -15,7 +15,8 @@ export function Sparkline({ values }) {
   const { colors } = useTheme();
   const [{ width }, onLayout] = useLayoutSize();
   const getX = scaleLinear([0, values.length - 1], [INSET, width - INSET]);
-  const getY = scaleLinear(extent(values), [HEIGHT - 2 * INSET, INSET]);
+  // Stubs sit at zero, so a series with gaps is drawn from zero too.
+  const getY = scaleLinear(extent(values.map((value) => value ?? 0)), [HEIGHT - 2 * INSET, INSET]);
   const points = values.map((value, index) => ({
     x: getX(index),
     y: value === null ? null : getY(value),

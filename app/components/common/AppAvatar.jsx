@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -8,7 +7,10 @@ const INITIAL_PATTERN = /[\p{L}\p{N}]/u;
 
 /** An app's coloured initial. The colour follows the SKU, so it is the same on every screen. */
 export function AppAvatar({ sku, name }) {
-  const hash = sum([...sku], (character, index) => character.codePointAt(0) * (index + 1));
+  const hash = [...sku].reduce(
+    (total, character) => (total * 61 + character.codePointAt(0)) % 1_000_003,
+    0,
+  );
   const backgroundColor = AVATAR_COLORS[hash % AVATAR_COLORS.length];
   return (
     <View style={[styles.avatar, { backgroundColor }]} aria-hidden>

@@ -5,11 +5,13 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { RADII, SIZES, TONES } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** A tinted message with an optional `{ label, onPress }` action. `children` go below its text. */
 export function Banner({ tone, icon, title, text, action, children }) {
   const { colors, isLargeText } = useTheme();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(tone === 'negative' && title);
   const isActionBelow = isLargeText || Boolean(text);
   const actionButton = action && (
     <Touchable
@@ -23,10 +25,7 @@ export function Banner({ tone, icon, title, text, action, children }) {
     </Touchable>
   );
   return (
-    <View
-      role={tone === 'negative' ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: colors[background] }]}
-    >
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={styles.icon}>
         <Icon name={icon} size={16} color={foreground} />
       </View>

@@ -24,7 +24,8 @@ export function ChipRow({ label, options, value, onChange }) {
 
   useEffect(() => {
     if (selectedCenter === undefined || width === 0) return;
-    const x = Math.max(0, selectedCenter - width * 0.55);
+    // A chip that is well inside the first screenful needs no scrolling.
+    const x = selectedCenter < width * 0.7 ? 0 : selectedCenter - width * 0.55;
     scrollRef.current.scrollTo({ x, animated: !isMotionReduced });
   }, [selectedCenter, width, isMotionReduced]);
 

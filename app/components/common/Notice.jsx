@@ -3,14 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TONES } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const ICONS = { negative: 'alert-circle', warning: 'alert-triangle', neutral: 'info' };
 
-/** A line of explanation beside an icon. A negative one is announced as an alert. */
+/** A line of explanation beside an icon. A negative one is announced. */
 export function Notice({ tone = 'neutral', children }) {
   const color = TONES[tone].foreground;
+  useAnnouncement(tone === 'negative' && children);
   return (
-    <View style={styles.notice} role={tone === 'negative' ? 'alert' : undefined}>
+    <View style={styles.notice}>
       <View style={styles.icon}>
         <Icon name={ICONS[tone]} size={14} color={color} />
       </View>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +27,7 @@ export function Screen({
   const styles = useStyles();
   const { gutter, hasSidebar } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const bottomInset = isTab && !hasSidebar ? 0 : insets.bottom;
   const column = [
     styles.column,
@@ -37,6 +39,8 @@ export function Screen({
     style: styles.scroll,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'interactive',
+    scrollEventThrottle: 32,
+    onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 4),
     refreshControl,
   };
 
@@ -45,12 +49,13 @@ export function Screen({
       <View style={[column, styles.header, { paddingTop: insets.top + (hasSidebar ? 20 : 8) }]}>
         {header}
       </View>
-      <View style={styles.panes}>
+      <View style={[styles.panes, isScrolled && styles.scrolledPanes]}>
         {listProps ? (
           <FlatList
             {...scrollProps}
             contentContainerStyle={[column, bottomPadding]}
             initialNumToRender={14}
+            windowSize={5}
             ListHeaderComponent={
               children ? <View style={styles.listHeader}>{children}</View> : null
             }
@@ -87,8 +92,9 @@ export function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { width: '100%', alignSelf: 'center' },
-  header: { gap: SPACING.gap, paddingBottom: 8 },
-  panes: { flex: 1, flexDirection: 'row' },
+  header: { gap: SPACING.gap, paddingBottom: 7 },
+  panes: { flex: 1, flexDirection: 'row', borderTopWidth: 1, borderColor: colors.background },
+  scrolledPanes: { borderColor: colors.strongBorder },
   scroll: { flex: 4 },
   aside: { flex: 3, paddingTop: 4 },
   body: { flexGrow: 1, gap: SPACING.gap, paddingTop: 4 },

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -8,6 +8,7 @@ import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
 import { RADII, SHADOWS } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { hideToast } from '../../store/sessionSlice';
 
 const DURATION_MS = 2500;
@@ -20,9 +21,11 @@ export function Toast() {
   const insets = useSafeAreaInsets();
   const toast = useSelector((state) => state.session.toast);
 
+  useAnnouncement(toast?.text);
+
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.text);
+
     const timer = setTimeout(
       () => dispatch(hideToast()),
       toast.isError ? ERROR_DURATION_MS : DURATION_MS,

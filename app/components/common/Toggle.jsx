@@ -1,16 +1,15 @@
-import { Switch } from 'react-native';
-
-import { WHITE } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 
 export function Toggle({ label, value, onChange }) {
+  const { Switch } = useServices();
   const { colors } = useTheme();
   return (
     <Switch
       aria-label={label}
       value={value}
       onValueChange={onChange}
-      thumbColor={WHITE}
+
       trackColor={{ false: colors.mutedFill, true: colors.accent }}
       style={{ alignSelf: 'center' }}
     />

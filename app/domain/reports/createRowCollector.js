@@ -1,12 +1,12 @@
 // The one row validator. It takes arrays of cells, however they were split.
 import { getRangeKey } from '../dates';
 import { readHeader, resolveDateRanges } from './layout';
-import { resolveNumbers } from './numbers';
+import { EXPONENT_PATTERN, resolveNumbers } from './numbers';
 import { createLineError, quoteCell, ReportFileError } from './ReportFileError';
 
 const CURRENCY_PATTERN = /^[A-Z]{3}$/;
 const NON_ZERO_PATTERN = /[1-9]/;
-const ROUNDED_IDENTIFIER_PATTERN = /^\d[.,]\d+E\+\d+$/;
+const TOTAL_LABEL_PATTERN = /^\s*(grand )?(totals?|sum):?\s*$/i;
 
 function isBlank(cell) {
   return cell.trim() === '';
@@ -110,6 +110,7 @@ export function createRowCollector(fileName) {
 
     const { indexes } = header;
     const row = readRow(cells, indexes);
+    if (row.productType === '' && cells.some((cell) => TOTAL_LABEL_PATTERN.test(cell))) return;
     // An export marks a report with no sales by one row with no SKU and zero units.
     const isNoSalesMarker = row.sku === '' && row.units === '0';
     if (!isNoSalesMarker) {
@@ -117,7 +118,7 @@ export function createRowCollector(fileName) {
       if (row.productType === '') {
         throw createLineError(lineNumber, 'Product Type Identifier is empty.');
       }
-      if (ROUNDED_IDENTIFIER_PATTERN.test(row.appSku)) {
+      if (EXPONENT_PATTERN.test(row.appSku)) {
         throw createLineError(lineNumber, `a spreadsheet rounded the SKU to ${row.appSku}.`);
       }
       if (!numberOccurrences.has(row.units)) {

@@ -1,11 +1,11 @@
 // Recognises how a report file is laid out: its delimiter, its header and its date spelling.
-import { UTCDate } from '@date-fns/utc';
 import { greatest } from 'd3-array';
+import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import Papa from 'papaparse';
 
-import { getRangeKey } from '../dates';
+import { addDays, getRangeKey } from '../dates';
 import { getReportFrequency } from '../reportCalendar';
 import { COLUMN_HEADERS, OTHER_REPORT_TYPES, REQUIRED_FIELDS } from './columns';
 import { parseReportFileName } from './fileName';
@@ -16,12 +16,12 @@ const HEADER_SEARCH_LENGTH = 20_000;
 const MIN_KNOWN_HEADER_COUNT = 4;
 const FIRST_APP_STORE_YEAR = 2008;
 // date-fns resolves a two-digit year to within 50 years of this date.
-const REFERENCE_DATE = new UTCDate('2050-01-01');
+const REFERENCE_DATE = new Date(2050, 0, 1);
 
 const APPLE_DATE_PATTERN = /^\d{2}\/\d{2}\/\d{4}$/;
 const TIME_SUFFIX_PATTERN = /[T ]\d{1,2}:\d{2}.*$/;
 const SPREADSHEET_SERIAL_PATTERN = /^[3-6]\d{4}$/;
-const SPREADSHEET_EPOCH = Date.parse('1899-12-30');
+const SPREADSHEET_EPOCH_DATE = '1899-12-30';
 // date-fns formats, applied after separators are replaced by spaces.
 const UNAMBIGUOUS_FORMATS = ['yyyy M d', 'yyyyMMdd', 'd MMMM yy', 'd MMMM yyyy', 'MMMM d yyyy'];
 const MONTH_FIRST_FORMATS = ['M d yy', 'M d yyyy', ...UNAMBIGUOUS_FORMATS];
@@ -90,7 +90,7 @@ export function detectDelimiter(text) {
 
 function parseDate(text, formats) {
   if (SPREADSHEET_SERIAL_PATTERN.test(text)) {
-    return new Date(SPREADSHEET_EPOCH + Number(text) * 86_400_000).toISOString().slice(0, 10);
+    return addDays(SPREADSHEET_EPOCH_DATE, Number(text));
   }
   const words = text
     .replace(TIME_SUFFIX_PATTERN, '')
@@ -99,7 +99,7 @@ function parseDate(text, formats) {
   for (const format of formats) {
     const date = parse(words, format, REFERENCE_DATE);
     if (isValid(date) && date.getFullYear() >= FIRST_APP_STORE_YEAR) {
-      return date.toISOString().slice(0, 10);
+      return formatISO(date, { representation: 'date' });
     }
   }
   return null;

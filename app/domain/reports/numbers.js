@@ -1,6 +1,9 @@
 // Reads numbers as Apple or a spreadsheet wrote them. One decimal separator applies to a whole file.
 import { createLineError, quoteCell } from './ReportFileError';
 
+/** Matches a number that a spreadsheet has shortened, such as 1.23E+05. */
+export const EXPONENT_PATTERN = /^-?\d[.,]\d+E[+-]\d+$/;
+
 const MAX_MAGNITUDE = 1e12;
 const CURRENCY_SIGN_PATTERN = /[$€£¥]/g;
 const SPELLINGS = [
@@ -21,6 +24,15 @@ function parseNumber(text, { decimalSeparator, pattern }) {
   return Math.abs(value) < MAX_MAGNITUDE ? value : NaN;
 }
 
+function describeUnreadableNumber(text) {
+  if (EXPONENT_PATTERN.test(text))
+    return 'was rounded by a spreadsheet. Save it without an exponent.';
+  const isOtherSpelling = SPELLINGS.some((spelling) => !Number.isNaN(parseNumber(text, spelling)));
+  return isOtherSpelling
+    ? 'has another decimal separator than the lines above.'
+    : 'isn’t a number.';
+}
+
 /**
  * @param occurrences Map from each distinct cell text to its first `{ lineNumber, column }`.
  * @returns Map from cell text to value.
@@ -37,11 +49,7 @@ export function resolveNumbers(occurrences) {
   for (const text of texts) {
     const canParse = (spelling) => !Number.isNaN(parseNumber(text, spelling));
     if (!spellings.some(canParse)) {
-      const isMixed = SPELLINGS.some(canParse);
-      throw createError(
-        text,
-        isMixed ? 'has another decimal separator than the lines above.' : 'isn’t a number.',
-      );
+      throw createError(text, describeUnreadableNumber(text));
     }
     spellings = spellings.filter(canParse);
   }

@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import { memo } from 'react';
 
 import { Icon } from '../../components/common/Icon';
 import { IconBadge } from '../../components/common/IconBadge';
@@ -30,7 +31,7 @@ function describeReports(reports) {
 }
 
 /** One picked file: what it holds, why it is skipped, or what is wrong with it. */
-export function FileRow({ filePreview }) {
+export const FileRow = memo(function FileRow({ filePreview }) {
   const { file, reports, errorMessage } = filePreview;
   if (errorMessage) {
     return (
@@ -51,4 +52,4 @@ export function FileRow({ filePreview }) {
       trailing={willImport && <Icon name="check-circle" color="accentText" />}
     />
   );
-}
+});

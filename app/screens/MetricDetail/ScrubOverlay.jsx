@@ -34,7 +34,7 @@ export function ScrubOverlay({ width, pointCount, selectedIndex, label, valueTex
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

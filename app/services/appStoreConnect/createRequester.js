@@ -15,7 +15,11 @@ export function createRequester({ credential, fetch, signal }) {
     const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
     signal?.addEventListener('abort', abortRequest);
     try {
-      const response = await fetch(url, { headers, signal: controller.signal });
+      const response = await fetch(url, {
+        headers,
+        credentials: 'omit',
+        signal: controller.signal,
+      });
       return { response, bytes: new Uint8Array(await response.arrayBuffer()) };
     } catch {
       // expo/fetch throws the same error offline and on abort. Only the signals tell them apart.

@@ -2,7 +2,7 @@ import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import * as sqlite from 'expo-sqlite';
-import { useWindowDimensions } from 'react-native';
+import { Switch, useWindowDimensions } from 'react-native';
 
 import { files } from './files';
 import { keychain } from './keychain';
@@ -24,6 +24,7 @@ export const deviceServices = {
   network,
   links,
   locale,
+  Switch,
   TimePicker,
   createId: randomUUID,
   playSelectionHaptic: selectionAsync,
