@@ -2,28 +2,30 @@ import { FIELD_GUIDES } from '../../app/screens/KeySetup/fieldGuides';
 import { sleep } from '../../app/utils/async';
 import { TEST_CREDENTIAL } from '../appStoreConnect/testKey';
 
-const RENDER_DELAY_MS = 100;
+const POLL_INTERVAL_MS = 50;
+const MAX_POLL_COUNT = 100;
 
-function findControl(label) {
-  return document.querySelector(`[aria-label="${label}"]`);
-}
-
-async function clickIfPresent(label) {
-  findControl(label)?.click();
-  await sleep(RENDER_DELAY_MS);
+/** Resolves to the first control that has one of `labels`, or to null if none appears. */
+async function waitForControl(...labels) {
+  for (let count = 0; count < MAX_POLL_COUNT; count += 1) {
+    await sleep(POLL_INTERVAL_MS);
+    const control = labels
+      .map((label) => document.querySelector(`[aria-label="${label}"]`))
+      .find(Boolean);
+    if (control) return control;
+  }
+  return null;
 }
 
 /** Opens Key Setup's manual form and types the test key into it, as a user in a browser would. */
 export async function fillKeySetupForm() {
-  if (!findControl('Manual')) await clickIfPresent('Connect account');
-  await clickIfPresent('Manual');
-  await clickIfPresent('Remove key file');
+  (await waitForControl('Manual', 'Connect account'))?.click();
+  (await waitForControl('Manual'))?.click();
   for (const [name, { label }] of Object.entries(FIELD_GUIDES)) {
-    const input = findControl(label);
+    const input = await waitForControl(label);
     if (!input) return;
     input.focus();
     input.select();
     document.execCommand('insertText', false, TEST_CREDENTIAL[name]);
-    await sleep(RENDER_DELAY_MS);
   }
 }

@@ -21,6 +21,7 @@ export const test = base.extend({
       ),
     );
     await runTest(async (name) => {
+      await page.waitForTimeout(SETTLE_MS);
       await page.getByText(/^Widget style saved$/).waitFor({ state: 'hidden' });
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });

@@ -21,6 +21,6 @@ test('every family, style and state in each palette', async ({ app, capture, pre
     await captureGallery(`demo-${name.toLowerCase()}`);
   }
   await pressDev('Connect test key');
-  await app.waitUntilSynced();
+  await expect(app.getByRole('button', 'Load history')).toBeVisible();
   await captureGallery('live');
 });

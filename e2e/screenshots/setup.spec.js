@@ -8,6 +8,11 @@ test('onboarding and key setup', async ({ app, capture, pressDev }) => {
   await app.press('Connect account');
   await app.fill('Issuer ID', TEST_CREDENTIAL.keyId);
   await capture('setup-invalid-issuer');
+  // A browser has no on-screen keyboard. Shrinking the window takes the same space.
+  const viewport = app.page.viewportSize();
+  await app.page.setViewportSize({ ...viewport, height: Math.round(viewport.height * 0.58) });
+  await capture('setup-keyboard');
+  await app.page.setViewportSize(viewport);
   await app.fill('Issuer ID', TEST_CREDENTIAL.issuerId);
   await app.press('Next');
   await app.fill('Key ID', TEST_CREDENTIAL.keyId);

@@ -25,7 +25,7 @@ export function ChipRow({ label, options, value, onChange }) {
   useEffect(() => {
     if (selectedCenter === undefined || width === 0) return;
     // A chip that is well inside the first screenful needs no scrolling.
-    const x = selectedCenter < width * 0.7 ? 0 : selectedCenter - width * 0.55;
+    const x = selectedCenter < width - 70 ? 0 : selectedCenter - width * 0.55;
     scrollRef.current.scrollTo({ x, animated: !isMotionReduced });
   }, [selectedCenter, width, isMotionReduced]);
 

@@ -20,10 +20,11 @@ export function Columns({ weights = [], children }) {
 
 /** A vertical group with the standard gap. */
 export function Stack({ children }) {
-  return <View style={styles.stack}>{children}</View>;
+  return <View style={[styles.stack, styles.grow]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.gap },
+  grow: { flexGrow: 1 },
   row: { flexDirection: 'row', gap: SPACING.gutter },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppText, useTextStyle } from './AppText';
@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import { FocusedFieldContext } from '../../hooks/useFocusedFieldScroll';
 
 /** A labelled input for identifiers and searches: no autocorrection, with its error below it. */
 export function TextField({
@@ -23,10 +24,21 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef(null);
+  const focusedFieldRef = use(FocusedFieldContext);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    focusedFieldRef.current = fieldRef.current;
+    return () => {
+      focusedFieldRef.current = null;
+    };
+  }, [isFocused, focusedFieldRef]);
+
   // A line height moves single-line text off centre on iOS, so it is left out.
   const { color, fontFamily, fontSize } = useTextStyle({ variant: multiline ? 'caption' : 'body' });
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       {!isLabelHidden && (
         <AppText
           variant="secondary"

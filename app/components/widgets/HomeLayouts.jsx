@@ -1,9 +1,11 @@
 // One layout for each Home Screen family and style. targets/widget/HomeLayouts.swift mirrors them.
+import Feather from '@expo/vector-icons/Feather';
 import { StyleSheet, View } from 'react-native';
 
 import { WidgetChart } from './WidgetChart';
 import { AxisLabels, StatusTag, TitleLine, ValueRows, WideHeader } from './WidgetParts';
 import { WidgetText } from './WidgetText';
+import { METRIC_ICONS } from '../../constants/metricIcons';
 
 function SmallSummary({ snapshot, status }) {
   const { colors, message } = snapshot;
@@ -124,15 +126,35 @@ function LargeChart({ snapshot, status }) {
   );
 }
 
+/** Fills a medium or large widget that has a message in place of a figure. */
+function WideMessage({ snapshot, status }) {
+  const { colors } = snapshot;
+  return (
+    <View style={styles.fill}>
+      <TitleLine
+        title={`${snapshot.label} · ${snapshot.scopeText}`}
+        detail={snapshot.rangeText}
+        colors={colors}
+      />
+      <View style={[styles.fill, styles.message]}>
+        <Feather name={METRIC_ICONS[snapshot.metric]} size={26} color={colors.accent} />
+        <WidgetText size={14} weight="semiBold" color={colors.text}>
+          {snapshot.message.text}
+        </WidgetText>
+        <StatusTag text={status.text} colors={colors} />
+      </View>
+    </View>
+  );
+}
+
 const LAYOUTS = {
-  small: { summary: SmallSummary, chart: SmallChart },
-  medium: { summary: MediumSummary, chart: MediumChart },
-  large: { summary: LargeSummary, chart: LargeChart },
+  small: { summary: SmallSummary, chart: SmallChart, message: SmallSummary },
+  medium: { summary: MediumSummary, chart: MediumChart, message: WideMessage },
+  large: { summary: LargeSummary, chart: LargeChart, message: WideMessage },
 };
 
-/** A snapshot with a message has no figure, so every family shows it in the simplest layout. */
 export function HomeLayout({ snapshot, status }) {
-  const Layout = snapshot.message ? SmallSummary : LAYOUTS[snapshot.family][snapshot.style];
+  const Layout = LAYOUTS[snapshot.family][snapshot.message ? 'message' : snapshot.style];
   return (
     <View style={[styles.widget, { backgroundColor: snapshot.colors.background }]}>
       <Layout snapshot={snapshot} status={status} />
@@ -146,6 +168,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
   caption: { marginTop: 4, marginBottom: -3 },
   fixed: { flexShrink: 0 },
+  message: { alignItems: 'center', justifyContent: 'center', gap: 8 },
   columns: { flexDirection: 'row', gap: 14 },
   smallColumn: { width: 128 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginVertical: 8 },

@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   stretched: { flex: 1 },
   row: { minHeight: 28 },
   divider: { position: 'absolute', top: 0, left: 0, right: 0, height: 1, opacity: 0.12 },
-  axis: { marginTop: 4 },
+  axis: { marginVertical: 4 },
 });

@@ -141,6 +141,7 @@ export function buildSnapshot({ config, figures, topApps, scopeName, isSample, n
           figure,
           seriesKind: config.style === 'chart' ? config.series : 'periodic',
           bucketUnit: figures.bucketUnit,
+          isAverage: METRICS[config.metric].isSampleOnly,
         })
       : null,
     ...rows,

@@ -12,12 +12,15 @@ function getPointStyle({ value, isContext, isSpread }) {
  * Lays a series out for a widget. `level` and `baseline` (the level of zero) run from 0 at the
  * bottom to 1 at the top, so the extension does no arithmetic on money.
  */
-export function buildSnapshotChart({ figure, seriesKind, bucketUnit }) {
+export function buildSnapshotChart({ figure, seriesKind, bucketUnit, isAverage }) {
   const points = getChartPoints(figure, seriesKind);
-  const [low, high] = extent([0, ...points.map((point) => point.value)]);
-  const getLevel = (value) => (high === low ? 0 : (value - low) / (high - low));
   // A line needs two points, so a one-bar series is drawn as that bar.
-  const isLine = seriesKind === 'accumulative' && points.length > 1;
+  const isLine = (isAverage || seriesKind === 'accumulative') && points.length > 1;
+  const values = points.map((point) => point.value);
+  // An average varies little, so its line is scaled to its own range and not from zero.
+  const [low, high] = extent(isAverage && isLine ? values : [0, ...values]);
+  const getLevel = (value) => (high === low ? 0 : Math.max(0, (value - low) / (high - low)));
+
   return {
     kind: isLine ? 'line' : 'bars',
     baseline: getLevel(0),

@@ -116,7 +116,7 @@ export function HistoryCard() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: 10 },
+  card: { flexGrow: 1, gap: 10 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

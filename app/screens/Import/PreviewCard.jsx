@@ -43,5 +43,5 @@ export function PreviewCard({ summary }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12 },
+  card: { flexGrow: 1, gap: 12 },
 });

@@ -9,9 +9,10 @@ import { useImport } from './useImport';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
-import { Card, ListCardItem } from '../../components/common/Card';
+import { ListCard, ListCardItem } from '../../components/common/Card';
 import { Columns, Stack } from '../../components/common/Columns';
-import { EmptyState } from '../../components/common/EmptyState';
+import { IconBadge } from '../../components/common/IconBadge';
+import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { SampleDataBanner } from '../../components/common/SampleDataBanner';
 import { Screen } from '../../components/common/Screen';
@@ -42,6 +43,9 @@ function ResultBanner({ importedCount, attemptedCount }) {
 }
 
 function ImportFooter({ flow, fileCount }) {
+  if (flow.stage === 'idle' || flow.stage === 'done') {
+    return <Button label="Choose files" icon="file-plus" onPress={flow.chooseFiles} />;
+  }
   const cancelButton = <Button label="Cancel" variant="secondary" onPress={flow.cancel} />;
   if (flow.stage !== 'previewing') {
     return (
@@ -67,7 +71,7 @@ function ImportFooter({ flow, fileCount }) {
 }
 
 function ImportContent({ isDemo }) {
-  const { isWide } = useTheme();
+  const { isNarrow } = useTheme();
   const flow = useImport();
   const { stage, filePreviews } = flow;
   const summary = useMemo(() => summarizeImport(filePreviews), [filePreviews]);
@@ -89,7 +93,7 @@ function ImportContent({ isDemo }) {
       isTab
       isFullWidth
       header={<TabHeader title="Import" subtitle="Add reports you downloaded earlier" />}
-      footer={isActive && <ImportFooter flow={flow} fileCount={summary.fileCount} />}
+      footer={<ImportFooter flow={flow} fileCount={summary.fileCount} />}
       listProps={listProps}
     >
       <SampleDataBanner />
@@ -98,19 +102,17 @@ function ImportContent({ isDemo }) {
       {stage === 'done' && <ResultBanner {...flow} />}
       {!isActive && <LoadHistoryBanner />}
       <Columns>
-        {(isWide || !hasPreview) && <HistoryCard />}
+        {!(isNarrow && hasPreview) && <HistoryCard />}
         <Stack>
           {hasPreview && <PreviewCard summary={summary} />}
-          {!isActive && (
-            <Card>
-              <EmptyState
-                icon="file-plus"
-                title="Add report files"
-                text="Apple deletes daily reports after a year. Add Sales summary reports that you saved, as .txt or .gz, and Takings keeps them."
-              >
-                <Button label="Choose files" onPress={flow.chooseFiles} />
-              </EmptyState>
-            </Card>
+          {stage === 'idle' && (
+            <ListCard>
+              <ListRow
+                leading={<IconBadge icon="archive" />}
+                title="Keep every day"
+                subtitle="Apple deletes daily reports after a year. Add Sales summary reports that you saved, as .txt or .gz, and Takings keeps them."
+              />
+            </ListCard>
           )}
           {!isActive && !isDemo && <ExportCard />}
         </Stack>

@@ -91,7 +91,7 @@ function buildScript(ids) {
     ON CONFLICT DO UPDATE SET title = excluded.title, last_date = excluded.last_date
     WHERE excluded.last_date >= last_date;
 
-    INSERT OR IGNORE INTO apps (sku) SELECT app_sku FROM products;
+    INSERT OR IGNORE INTO apps (sku) SELECT DISTINCT app_sku FROM converted_rows;
 
     DROP TABLE converted_rows;`;
 }
