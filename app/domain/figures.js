@@ -65,11 +65,10 @@ function findBestDay(reports, getValue) {
   return { date: fromEpochDay(best.firstDay), value: getValue(best) };
 }
 
-function buildSalesFigure(metric, { selections, buildAllSeries, totals, unconvertedAmounts }) {
+function buildSalesFigure(metric, inputs) {
+  const { selections, buildAllSeries, totals, secondaryTotals, unconvertedAmounts } = inputs;
   const { current } = selections;
-  const createGetter = (field) => (report) => totals.get(report.id)?.[field] ?? 0;
-  const sumField = (field) => fsum(current.reports, createGetter(field));
-  const getValue = createGetter(metric);
+  const getValue = (report) => totals.get(report.id)?.[metric] ?? 0;
   const comparison = compareWithPrevious(selections, ({ reports }) => fsum(reports, getValue));
   return {
     isAvailable: true,
@@ -77,11 +76,11 @@ function buildSalesFigure(metric, { selections, buildAllSeries, totals, unconver
     ...buildAllSeries(getValue),
     dailyAverage: comparison.value === null ? null : comparison.value / current.loadedDayCount,
     bestDay: findBestDay(current.reports, getValue),
-    refunds: sumField(REFUND_FIELDS[metric]),
+    refunds: secondaryTotals[REFUND_FIELDS[metric]],
     unconvertedAmounts: unconvertedAmounts.filter((amount) => amount.metric === metric),
     ...(metric === 'downloads' && {
-      updates: sumField('updates'),
-      redownloads: sumField('redownloads'),
+      updates: secondaryTotals.updates,
+      redownloads: secondaryTotals.redownloads,
     }),
   };
 }
@@ -101,20 +100,21 @@ function buildSampleFigure(metric, { selections, buildAllSeries, getSampleValue 
 }
 
 /**
- * @param selections The result of `selectFigureReports`.
- * @param totals Map from report id to its totals for the scope, in the display currency.
- * @param unconvertedAmounts `{ metric, currency, amount }` for each currency that has no rate.
- * @param getSampleValue `(metric, epochDay) => number` in demo mode, else null.
+ * @param sources.selections The result of `selectFigureReports`.
+ * @param sources.totals Map from report id to its totals for the scope, in the display currency.
+ * @param sources.secondaryTotals The current period's refunds, updates and re-downloads.
+ * @param sources.unconvertedAmounts `{ metric, currency, amount }` for each currency that has no rate.
+ * @param sources.getSampleValue `(metric, epochDay) => number` in demo mode, else null.
  */
-export function buildFigures({ selections, totals, unconvertedAmounts, getSampleValue }) {
-  const { current, context } = selections;
+export function buildFigures(sources) {
+  const { current, context } = sources.selections;
   const { unit, buckets } = splitIntoBuckets(current);
   const contextBuckets = context ? splitIntoBuckets(context).buckets : [];
   const buildAllSeries = (getValue) => ({
     series: buildSeries(buckets, current.reports, getValue),
     contextSeries: buildSeries(contextBuckets, context?.reports, getValue),
   });
-  const inputs = { selections, buildAllSeries, totals, unconvertedAmounts, getSampleValue };
+  const inputs = { ...sources, buildAllSeries };
 
   return {
     range: fromSpan(current.span),

@@ -9,12 +9,20 @@ const PUBLICATION_HOUR = 8;
 const YEARLY_PUBLICATION_DELAY_DAYS = 6;
 const YEARLY_RETENTION_YEARS = 10;
 const MS_PER_MINUTE = 60_000;
+const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 
 export const DAILY_RETENTION_DAYS = 365;
 export const RECENT_DAY_COUNT = 30;
 
+// The polyfilled time zone lookup is slow, and the offset changes only on the hour.
+const offsetsByHour = new Map();
+
 function getOffsetMs(timestamp) {
-  return tzOffset(REPORT_TIME_ZONE, new Date(timestamp)) * MS_PER_MINUTE;
+  const hour = Math.floor(timestamp / MS_PER_HOUR);
+  if (!offsetsByHour.has(hour)) {
+    offsetsByHour.set(hour, tzOffset(REPORT_TIME_ZONE, new Date(timestamp)) * MS_PER_MINUTE);
+  }
+  return offsetsByHour.get(hour);
 }
 
 /** Returns the Pacific dates at `timestamp`, and the newest date whose report is due. */
@@ -31,7 +39,7 @@ export function getPublicationTime(date) {
   const nextDate = addDays(date, 1);
   // 20:00 UTC is after any daylight saving change on that Pacific date, as 08:00 Pacific is.
   const offsetMs = getOffsetMs(Date.parse(`${nextDate}T20:00:00Z`));
-  return Date.parse(nextDate) + PUBLICATION_HOUR * 60 * MS_PER_MINUTE - offsetMs;
+  return Date.parse(nextDate) + PUBLICATION_HOUR * MS_PER_HOUR - offsetMs;
 }
 
 /** Lists the dates of the daily reports that Apple retains, oldest first. */

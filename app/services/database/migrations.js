@@ -53,6 +53,8 @@ export const REPORT_MIGRATIONS = [
   );
   CREATE INDEX report_rows_by_report ON report_rows (report_id);
 
+  CREATE TABLE rate_tables (json TEXT NOT NULL);
+
   CREATE TABLE rates (
     rate_date TEXT NOT NULL,
     currency TEXT NOT NULL,
@@ -80,7 +82,7 @@ export const REPORT_MIGRATIONS = [
     refunded_proceeds REAL NOT NULL,
     updates REAL NOT NULL,
     redownloads REAL NOT NULL,
-    PRIMARY KEY (report_id, scope)
+    PRIMARY KEY (scope, report_id)
   ) WITHOUT ROWID;
 
   CREATE TABLE breakdown_totals (
@@ -91,7 +93,7 @@ export const REPORT_MIGRATIONS = [
     downloads REAL NOT NULL,
     gross REAL NOT NULL,
     proceeds REAL NOT NULL,
-    PRIMARY KEY (report_id, scope, dimension, key)
+    PRIMARY KEY (scope, dimension, report_id, key)
   ) WITHOUT ROWID;
 
   CREATE TABLE unconverted_totals (

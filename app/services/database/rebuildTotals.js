@@ -1,9 +1,15 @@
 // Derives the totals tables from report rows. Money in them is in USD, at the report's rate table.
 // The scope '' is the whole account.
+import { DIMENSIONS } from '../../domain/breakdown';
 import { PRODUCT_TYPES } from '../../domain/productTypes';
 
+/** Writes constants, never user text, as a SQL list. */
+function quoteList(constants) {
+  return constants.map((constant) => `'${constant}'`).join(', ');
+}
+
 function matchProductClass(productClass) {
-  return `product_type IN (${PRODUCT_TYPES[productClass].map((type) => `'${type}'`).join(', ')})`;
+  return `product_type IN (${quoteList(PRODUCT_TYPES[productClass])})`;
 }
 
 const PRODUCT_KIND = `CASE
@@ -19,6 +25,10 @@ const BREAKDOWN_KEYS = { country: 'country', device: 'device', product: 'product
 const METRIC_SUMS = 'total(downloads), total(gross), total(proceeds)';
 
 function buildScript(ids) {
+  // The totals are stored in scope order, for reading. Naming every scope and dimension lets SQLite
+  // find one report's totals through that order.
+  const isReportTotal = `scope IN (SELECT sku FROM apps UNION SELECT '') AND report_id IN (${ids})`;
+  const isBreakdownTotal = `${isReportTotal} AND dimension IN (${quoteList(Object.keys(DIMENSIONS))})`;
   const insertAppBreakdown = ([dimension, key]) => `
     INSERT INTO breakdown_totals
     SELECT report_id, app_sku, '${dimension}', ${key}, ${METRIC_SUMS} FROM converted_rows
@@ -26,8 +36,8 @@ function buildScript(ids) {
     GROUP BY report_id, app_sku, ${key};`;
 
   return `
-    DELETE FROM report_totals WHERE report_id IN (${ids});
-    DELETE FROM breakdown_totals WHERE report_id IN (${ids});
+    DELETE FROM report_totals WHERE ${isReportTotal};
+    DELETE FROM breakdown_totals WHERE ${isBreakdownTotal};
     DELETE FROM unconverted_totals WHERE report_id IN (${ids});
 
     -- gross and proceeds are null where the currency has no rate.
@@ -50,6 +60,8 @@ function buildScript(ids) {
       CROSS JOIN report_rows ON report_id = id
     );
 
+    INSERT OR IGNORE INTO apps (sku) SELECT DISTINCT app_sku FROM converted_rows;
+
     UPDATE reports SET (row_count, units) =
       (SELECT count(*), total(units) FROM report_rows WHERE report_id = reports.id)
     WHERE id IN (${ids});
@@ -64,18 +76,18 @@ function buildScript(ids) {
 
     INSERT INTO breakdown_totals
     SELECT report_id, scope, 'app', scope, downloads, gross, proceeds
-    FROM report_totals WHERE report_id IN (${ids});
+    FROM report_totals WHERE ${isReportTotal};
     ${Object.entries(BREAKDOWN_KEYS).map(insertAppBreakdown).join('')}
 
     INSERT INTO report_totals
     SELECT report_id, '', ${METRIC_SUMS},
            total(refunded_downloads), total(refunded_gross), total(refunded_proceeds),
            total(updates), total(redownloads)
-    FROM report_totals WHERE report_id IN (${ids}) GROUP BY report_id;
+    FROM report_totals WHERE ${isReportTotal} GROUP BY report_id;
 
     INSERT INTO breakdown_totals
     SELECT report_id, '', dimension, key, ${METRIC_SUMS}
-    FROM breakdown_totals WHERE report_id IN (${ids}) GROUP BY report_id, dimension, key;
+    FROM breakdown_totals WHERE ${isBreakdownTotal} GROUP BY report_id, dimension, key;
 
     INSERT INTO unconverted_totals
     SELECT report_id, app_sku, 'gross', customer_currency, total(gross_amount)
@@ -90,8 +102,6 @@ function buildScript(ids) {
     FROM converted_rows WHERE true GROUP BY product_key
     ON CONFLICT DO UPDATE SET title = excluded.title, last_date = excluded.last_date
     WHERE excluded.last_date >= last_date;
-
-    INSERT OR IGNORE INTO apps (sku) SELECT DISTINCT app_sku FROM converted_rows;
 
     DROP TABLE converted_rows;`;
 }

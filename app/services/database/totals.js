@@ -9,8 +9,16 @@ const SELECTED_REPORTS = `
   CROSS JOIN reports ON reports.id = selected.value
   CROSS JOIN rates ON rates.rate_date = reports.rate_date AND rates.currency = $currency`;
 
+const SELECTED_TOTALS = `${SELECTED_REPORTS}
+  CROSS JOIN report_totals ON report_id = reports.id AND scope = $scope`;
+
 function getSelectionParams({ reportIds, scope, currency }) {
   return { $ids: JSON.stringify(reportIds), $scope: scope, $currency: currency };
+}
+
+/** Returns a number that increases whenever this connection writes a row. */
+export async function getChangeCount(connection) {
+  return (await connection.getFirstAsync('SELECT total_changes() AS changeCount')).changeCount;
 }
 
 /** Lists the stored reports as `selectReports` takes them. */
@@ -24,19 +32,26 @@ export function listExpiredSpans(connection) {
   return connection.getAllAsync(`SELECT ${SPAN_COLUMNS} FROM requests WHERE state = 'expired'`);
 }
 
-/** Returns a Map from report id to that report's totals for `scope`, in `currency`. */
+/** Returns a Map from report id to that report's metrics for `scope`, in `currency`. */
 export async function getReportTotals(connection, selection) {
   const rows = await connection.getAllAsync(
-    `SELECT report_id AS id, downloads, gross * rate AS gross, proceeds * rate AS proceeds,
-            refunded_downloads AS refundedDownloads,
-            refunded_gross * rate AS refundedGross,
-            refunded_proceeds * rate AS refundedProceeds,
-            updates, redownloads
-     FROM ${SELECTED_REPORTS}
-     CROSS JOIN report_totals ON report_id = reports.id AND scope = $scope`,
+    `SELECT report_id AS id, downloads, gross * rate AS gross, proceeds * rate AS proceeds
+     FROM ${SELECTED_TOTALS}`,
     getSelectionParams(selection),
   );
   return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Sums the refunds, updates and re-downloads of the selected reports. */
+export function sumSecondaryTotals(connection, selection) {
+  return connection.getFirstAsync(
+    `SELECT total(refunded_downloads) AS refundedDownloads,
+            total(refunded_gross * rate) AS refundedGross,
+            total(refunded_proceeds * rate) AS refundedProceeds,
+            total(updates) AS updates, total(redownloads) AS redownloads
+     FROM ${SELECTED_TOTALS}`,
+    getSelectionParams(selection),
+  );
 }
 
 /** Lists the amounts, by metric and currency, that have no rate and so are in no total. */
