@@ -81,3 +81,16 @@ test('another vendor’s key is stored only after a confirmation', async ({ app 
   await app.waitUntilSynced();
   expect((await app.getDevState()).credential.vendorNumber).toBe(SECOND_VENDOR_NUMBER);
 });
+
+test('a key that is discarded during its test is not stored', async ({ app, page }) => {
+  await app.restart({ latencyMs: 5000 });
+  await app.press('Connect account');
+  await app.fillKeyForm();
+  await app.press('Test');
+  await app.press('Back');
+  await app.press('Discard');
+  await expect(app.getByRole('button', 'Test')).toBeHidden();
+  await page.clock.runFor(20_000);
+  expect(await app.listRequests()).toHaveLength(1);
+  expect((await app.getDevState()).credential).toBeNull();
+});

@@ -34,13 +34,18 @@ export const SYNC_ERROR_TEXTS = {
     title: 'App Store Connect didn’t answer',
     advice: 'Check your connection and try again.',
   },
-  offline: { title: 'You’re offline', advice: 'Connect to the internet and try again.' },
+  offline: { title: 'You seem to be offline', advice: 'Check your connection and try again.' },
   invalidResponse: { title: 'A report arrived damaged', advice: 'Try again to load it.' },
-  storage: {
-    title: 'Reports couldn’t be saved',
-    advice: 'Free up some storage on this device and try again.',
+  device: {
+    title: 'Something went wrong on this device',
+    advice: 'Nothing has been lost. Check that it has free storage, then try again.',
   },
 };
+
+/** Reduces an error to what the store may hold. Only SalesApiError has a kind of its own. */
+export function summarizeSyncError({ kind = 'device', detail = '' }) {
+  return { kind, detail };
+}
 
 /** For any other kind, Apple's own `detail` is the advice. */
 export function getSyncErrorText({ kind, detail }) {

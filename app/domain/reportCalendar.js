@@ -6,11 +6,12 @@ import { addDays, getMonthRange, getRangeKey, getYear, getYearRange, listDates }
 
 const REPORT_TIME_ZONE = 'America/Los_Angeles';
 const PUBLICATION_HOUR = 8;
-const YEARLY_PUBLICATION_DELAY_DAYS = 6;
+
 const YEARLY_RETENTION_YEARS = 10;
 const MS_PER_MINUTE = 60_000;
 const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 
+export const YEARLY_PUBLICATION_DELAY_DAYS = 6;
 export const DAILY_RETENTION_DAYS = 365;
 export const RECENT_DAY_COUNT = 30;
 

@@ -73,6 +73,8 @@ export function indexReports(reports) {
 
   for (const report of sort(reports, countSpanDays)) {
     const innerReports = countSpanDays(report) > 1 ? selectReports(reportIndex, report) : null;
+    // A "no sales" answer that shorter reports contradict was a late report, and covers nothing.
+    if (!report.hasRows && innerReports?.some((inner) => inner.hasRows)) continue;
     if (!innerReports || !isRedundant(report, innerReports)) {
       addReport(report);
       continue;

@@ -88,3 +88,8 @@ export function getChartPoints(figure, seriesKind) {
   const contextPoints = figure.contextSeries.map((point) => ({ ...point, isContext: true }));
   return [...contextPoints, ...figure.series];
 }
+
+/** Running totals and averages are lines. A line needs two points, so a single one is a bar. */
+export function isLineChart({ points, seriesKind, isAverage }) {
+  return (isAverage || seriesKind === 'accumulative') && points.length > 1;
+}

@@ -6,7 +6,7 @@ import { useServices } from '../context/ServicesContext';
 import { getReportCalendar } from '../domain/reportCalendar';
 import { invalidateReports } from '../store/reportsApi';
 import { mergeSession } from '../store/sessionSlice';
-import { refresh, refreshIfStale } from '../store/syncThunks';
+import { requestRefresh, refreshIfStale } from '../store/syncThunks';
 
 const CALENDAR_CHECK_INTERVAL_MS = 30_000;
 
@@ -39,7 +39,7 @@ export function useAutomaticRefresh() {
     () =>
       network.subscribe((isOnline) => {
         dispatch(mergeSession({ isOnline }));
-        if (isOnline && store.getState().sync.error?.kind === 'offline') dispatch(refresh());
+        if (isOnline && store.getState().sync.error?.kind === 'offline') dispatch(requestRefresh());
       }),
     [dispatch, network, store],
   );

@@ -5,7 +5,7 @@ import { throttle } from '../utils/throttle';
 const PROGRESS_INTERVAL_MS = 150;
 
 /**
- * Runs one long task at a time. `run(task)` calls `task({ signal, onProgress })`; `progress` is
+ * Runs one long task at a time. `runTask(task)` calls `task({ signal, onProgress })`; `progress` is
  * null when none is running. Unmounting cancels it.
  */
 export function useCancellableTask() {
@@ -13,7 +13,7 @@ export function useCancellableTask() {
   const controllerRef = useRef(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function run(task) {
+  async function runTask(task) {
     controllerRef.current = new AbortController();
     setProgress({ completedCount: 0, totalCount: 0 });
     try {
@@ -26,5 +26,5 @@ export function useCancellableTask() {
     }
   }
 
-  return { progress, run, cancel: () => controllerRef.current?.abort() };
+  return { progress, runTask, cancelTask: () => controllerRef.current?.abort() };
 }

@@ -1,24 +1,26 @@
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useCancellableTask } from './useCancellableTask';
 import { shareHistory } from '../store/importThunks';
-import { showErrorToast, showToast } from '../store/sessionSlice';
 import { AbortError } from '../utils/async';
 
-/** Returns `{ progress, start, cancel }` for exporting the live history. */
+/** Exports the live history. `errorText` says why the last export produced no file. */
 export function useHistoryExport() {
   const dispatch = useDispatch();
-  const { progress, run, cancel } = useCancellableTask();
+  const { progress, runTask, cancelTask } = useCancellableTask();
+  const [errorText, setErrorText] = useState(null);
 
-  async function start() {
+  async function startExport() {
+    setErrorText(null);
     try {
-      const fileCount = await run((options) => dispatch(shareHistory(options)));
-      if (fileCount === 0) dispatch(showToast('There is no history to export yet.'));
+      const fileCount = await runTask((options) => dispatch(shareHistory(options)));
+      if (fileCount === 0) setErrorText('There is no history to export yet.');
     } catch (error) {
       if (error instanceof AbortError) return;
-      dispatch(showErrorToast('The export failed. Free up some storage and try again.'));
+      setErrorText('The export failed. Free up some storage and try again.');
     }
   }
 
-  return { progress, start, cancel };
+  return { progress, errorText, startExport, cancelExport: cancelTask };
 }

@@ -1,9 +1,21 @@
 // Changes of key and mode. Each one first stops any sync, so that the sync writes nothing more.
 import { hashVendorNumber } from '../domain/credential';
 import { ACCOUNT_SCOPE } from '../domain/scopes';
+import { NewerSchemaError } from './database/openDatabase';
 import { getProperties, saveProperties } from './database/properties';
 import { loadSettings, saveSettings } from './settings';
 import { publishSnapshots } from './widgets/publishSnapshots';
+
+/** A damaged demo file holds nothing of the user's, and must not stand between them and the app. */
+async function openReports(storage, mode) {
+  try {
+    await storage.getDatabase(mode);
+  } catch (error) {
+    if (mode === 'live' || error instanceof NewerSchemaError) throw error;
+    await storage.deleteDatabase(mode);
+    await storage.getDatabase(mode);
+  }
+}
 
 /** Opens the stored state at launch. Resolves to `{ settings, hasCredential }`. */
 export async function openAccount(services) {
@@ -13,7 +25,7 @@ export async function openAccount(services) {
     // Keychain items survive an uninstall, so a key found before Onboarding is a leftover.
     await keychain.deleteCredential();
   } else {
-    await storage.getDatabase(settings.mode);
+    await openReports(storage, settings.mode);
   }
   return { settings, hasCredential: (await keychain.getCredential()) !== null };
 }
@@ -27,7 +39,7 @@ export async function isOtherVendor({ storage }, vendorNumber) {
 async function applyMode(services, mode) {
   const { mode: previousMode } = await loadSettings(services);
   if (mode === previousMode) return;
-  await services.storage.getDatabase(mode);
+  await openReports(services.storage, mode);
   await saveSettings(services, { mode, scope: ACCOUNT_SCOPE });
   if (previousMode === 'demo') await services.storage.deleteDatabase('demo');
 }

@@ -2,7 +2,7 @@ import { reportsApi } from './reportsApi';
 import { mergeSession, showErrorToast } from './sessionSlice';
 import { mergeSettings } from './settingsSlice';
 import { endSync } from './syncSlice';
-import { refresh } from './syncThunks';
+import { requestRefresh, refreshIfStale } from './syncThunks';
 import { setWidgetConfigs } from './widgetConfigsSlice';
 import { connectAccount, disconnectAccount, openAccount, switchMode } from '../services/account';
 import { NewerSchemaError } from '../services/database/openDatabase';
@@ -48,11 +48,15 @@ const applyAccountChange = (change) => async (dispatch, getState, services) => {
 
 export const enterDemoMode = () => async (dispatch) => {
   if (await dispatch(applyAccountChange((services) => switchMode(services, 'demo')))) {
-    await dispatch(refresh());
+    await dispatch(requestRefresh());
   }
 };
 
-export const enterLiveMode = () => applyAccountChange((services) => switchMode(services, 'live'));
+export const enterLiveMode = () => async (dispatch) => {
+  if (await dispatch(applyAccountChange((services) => switchMode(services, 'live')))) {
+    await dispatch(refreshIfStale());
+  }
+};
 
 /** A plain thunk, because createAsyncThunk would put `credential` in an action. */
 export const connectKey = (credential) =>

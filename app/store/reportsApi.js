@@ -7,7 +7,7 @@ import { listApps } from '../services/database/apps';
 import { getProperties } from '../services/database/properties';
 import { loadBreakdown } from '../services/figures/loadBreakdown';
 import { loadFigures, loadHistory } from '../services/figures/loadFigures';
-import { loadSnapshots } from '../services/widgets/publishSnapshots';
+import { loadSnapshots } from '../services/widgets/loadSnapshots';
 
 async function readDatabase({ read }, { getState, extra: { storage } }) {
   const { mode } = getState().settings;

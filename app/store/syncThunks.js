@@ -1,5 +1,6 @@
 import { invalidateReports } from './reportsApi';
 import { endSync, setSyncPause, setSyncProgress, startSync } from './syncSlice';
+import { summarizeSyncError } from '../constants/syncErrorTexts';
 import { isSyncStale } from '../domain/isSyncStale';
 import { getProperties } from '../services/database/properties';
 import { refreshReports } from '../services/sync/refreshReports';
@@ -20,14 +21,13 @@ async function runRefresh(dispatch, services, signal) {
   try {
     await refreshReports(services, { signal, onProgress, onPause });
     dispatch(endSync());
-  } catch ({ kind = 'storage', detail = '' }) {
-    // Only SalesApiError has a kind. Any other error comes from the database or the keychain.
-    dispatch(endSync(signal.aborted ? null : { kind, detail }));
+  } catch (error) {
+    dispatch(endSync(signal.aborted ? null : summarizeSyncError(error)));
   }
 }
 
 /** Starts a sync, or joins the running one. It never rejects: a failure goes to `sync.error`. */
-export const refresh = () => async (dispatch, getState, services) => {
+export const requestRefresh = () => async (dispatch, getState, services) => {
   // A joined background run may reject. It has then changed nothing, and Stats retries when stale.
   await Promise.allSettled([
     services.syncLock.runSync((signal) => runRefresh(dispatch, services, signal)),
@@ -40,5 +40,7 @@ export const refreshIfStale = () => async (dispatch, getState, services) => {
   if (mode === null) return;
   // If the read fails, so will the sync, which reports it.
   const { lastSyncedAt } = await services.storage.read(mode, getProperties).catch(() => ({}));
-  if (isSyncStale(lastSyncedAt, Date.now())) await dispatch(refresh());
+  // iOS drops the connections of a suspended app, which ends a sync that was running.
+  const wasInterrupted = ['offline', 'timeout'].includes(getState().sync.error?.kind);
+  if (wasInterrupted || isSyncStale(lastSyncedAt, Date.now())) await dispatch(requestRefresh());
 };

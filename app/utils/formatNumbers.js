@@ -25,17 +25,20 @@ function formatNumber(value, options) {
 
 function getDigitOptions(value, isMoney, precision) {
   const magnitude = Math.abs(value);
-  const digits = (count) => ({ minimumFractionDigits: 0, maximumFractionDigits: count });
+  const getFractionOptions = (count) => ({
+    minimumFractionDigits: 0,
+    maximumFractionDigits: count,
+  });
   if (precision === 'tiny' && magnitude >= 1000) {
     return { notation: 'compact', maximumSignificantDigits: magnitude >= 100_000 ? 3 : 2 };
   }
   if (magnitude >= COMPACT_THRESHOLDS[precision]) {
     return { notation: 'compact', maximumSignificantDigits: 3 };
   }
-  if (!isMoney) return digits(magnitude < 10 ? 1 : 0);
+  if (!isMoney) return getFractionOptions(magnitude < 10 ? 1 : 0);
   if (precision === 'exact') return {};
   const hasCents = magnitude < WHOLE_AMOUNT_THRESHOLD && Math.round(magnitude * 100) % 100 !== 0;
-  return hasCents && precision !== 'tiny' ? {} : digits(0);
+  return hasCents && precision !== 'tiny' ? {} : getFractionOptions(0);
 }
 
 /**

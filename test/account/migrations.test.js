@@ -1,3 +1,4 @@
+import { switchMode } from '../../app/services/account';
 import { openDatabase } from '../../app/services/database/openDatabase';
 import { createSqlJsSqlite } from '../support/createSqlJsSqlite';
 import { launchApp, launchSynced } from '../support/launchApp';
@@ -43,3 +44,10 @@ test.each(['settings.db', 'live.db'])(
     expect(Buffer.from(file.export()).equals(expectedBytes)).toBe(true);
   },
 );
+
+test('a damaged demo database is replaced at launch', async () => {
+  const { device, services } = await launchSynced();
+  await switchMode(services, 'demo');
+  device.sqlite.files.get('demo.db').exec('DROP TABLE rate_tables');
+  expect((await launchApp(device)).getState().session.status).toBe('ready');
+});

@@ -75,6 +75,13 @@ describe('a yearly report', () => {
     ]);
   });
 
+  test('with no sales never hides the daily reports inside it', async () => {
+    const days = createDays({ startDate: '2026-12-22', endDate: YESTERDAY });
+    expect(
+      (await getFigures([{ ...getYearRange(2026), rows: [] }, ...days], 'lifetime')).value,
+    ).toBe(20);
+  });
+
   test('whose units are all in daily reports makes its other days loaded', async () => {
     const days = createDays({ startDate: '2026-12-22', endDate: YESTERDAY });
     const figures = await getFigures([createReport(getYearRange(2026), 10), ...days], 'lastYear');

@@ -3,7 +3,8 @@ import { gunzipSync } from 'node:zlib';
 import { getMonthRange } from '../../app/domain/dates';
 import { PERIOD_IDS } from '../../app/domain/periods';
 import { exportHistory } from '../../app/services/import/exportHistory';
-import { TEST_CREDENTIAL } from '../../dev/appStoreConnect/testKey';
+import { connectKey } from '../../app/store/accountThunks';
+import { SECOND_VENDOR_NUMBER, TEST_CREDENTIAL } from '../../dev/appStoreConnect/testKey';
 import { launchConnected, launchSynced, launchWithReports } from '../support/launchApp';
 import {
   createDailyReport,
@@ -84,4 +85,12 @@ test('no exported text cell starts a formula', async () => {
     await launchWithReports([createDailyReport(YESTERDAY, { title: '=SUM(A1)' })]),
   );
   expect(readText(file)).toContain('\t =SUM(A1)\t');
+});
+
+test('another vendor’s account refuses the export', async () => {
+  const app = await launchSynced();
+  const [{ name, bytes }] = await exportFiles(app);
+  await app.dispatch(connectKey({ ...TEST_CREDENTIAL, vendorNumber: SECOND_VENDOR_NUMBER }));
+  const { failures } = await app.importFiles([createPickedFile(name, bytes)]);
+  expect(failures[0].errorMessage).toContain('another vendor’s account');
 });

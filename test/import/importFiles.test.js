@@ -105,6 +105,15 @@ describe('importing', () => {
     expect(await getDownloads(app)).toBe(107);
   });
 
+  test('matches a SKU whose leading zeros a spreadsheet removed', async () => {
+    const app = await launchConnected();
+    await app.importFiles([
+      createDayFile(OLD_DATE, { sku: '001', units: 5 }),
+      createDayFile(OLD_DATE, { sku: '1', units: 5 }),
+    ]);
+    expect(await getDownloads(app)).toBe(5);
+  });
+
   test('skips a report that the API loaded', async () => {
     const app = await launchSynced();
     const expectedDownloads = await getDownloads(app);

@@ -64,6 +64,10 @@ describe('a file as people save it gives the clean result', () => {
     ['with a total row', `${CLEAN_TEXT}Total${'\t'.repeat(7)}1197${'\t'.repeat(20)}\n`],
     ['pasted twice into one file', CLEAN_TEXT + CLEAN_TEXT],
     [
+      'pasted twice in two row orders',
+      CLEAN_TEXT + [HEADER_LINE, ...[...ROW_LINES].reverse(), ''].join('\n'),
+    ],
+    [
       'with the per-unit proceeds header',
       CLEAN_TEXT.replace('Developer Proceeds', 'Developer Proceeds (per unit)'),
     ],
@@ -84,7 +88,7 @@ describe('a file as people save it gives the clean result', () => {
     expect(await parseSalesReport(respellDates(dateText))).toEqual([CLEAN_REPORT]);
   });
 
-  test.each(['10/5/26', '5/10/2026', '05.10.2026', '05/10/2026'])(
+  test.each(['10/5/26', '5/10/2026', '05.10.2026', '05/10/2026', '2026-05-10', '10-May-26'])(
     'with the date spelled %s and Apple’s file name',
     async (dateText) => {
       expect(await parseSalesReport(respellDates(dateText), { fileName: FILE_NAME })).toEqual([

@@ -29,6 +29,16 @@ test.each([
     CLEAN_TEXT.replace('CMB', 'Units'),
     'Line 1: the header has two Units columns.',
   ],
+  [
+    'was sorted with its header',
+    joinTable(getTable().reverse()),
+    'Line 1: this row comes before the header.',
+  ],
+  [
+    'holds two versions of one report',
+    CLEAN_TEXT + replaceCell('Units', '-6'),
+    'Line 7: this is another version of the report that starts on line 2.',
+  ],
   ['is cut off in a row', CLEAN_TEXT.slice(0, -30), /^Line 5: the row has \d+ columns.*cut off/],
   [
     'has a row with a cell missing',

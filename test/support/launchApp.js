@@ -7,7 +7,7 @@ import { loadFigures, loadHistory } from '../../app/services/figures/loadFigures
 import { connectKey, startApp } from '../../app/store/accountThunks';
 import { createAppStore } from '../../app/store/createAppStore';
 import { confirmImport } from '../../app/store/importThunks';
-import { refresh } from '../../app/store/syncThunks';
+import { requestRefresh } from '../../app/store/syncThunks';
 import { TEST_CREDENTIAL } from '../../dev/appStoreConnect/testKey';
 
 const DEFAULT_QUERY = { scope: ACCOUNT_SCOPE, period: 'last30Days', currency: 'USD' };
@@ -34,7 +34,7 @@ export async function launchApp(device = createTestDevice()) {
     getState,
     subscribe,
     read,
-    refresh: () => dispatch(refresh()),
+    refresh: () => dispatch(requestRefresh()),
     getFigures: createLoader(loadFigures),
     getBreakdown: createLoader(loadBreakdown),
     importFiles: (files, options) =>

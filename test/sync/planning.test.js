@@ -85,6 +85,14 @@ describe('a later refresh', () => {
     expect(await getDownloads(app, 'yesterday')).toBe(listTestRows(YESTERDAY)[0].units);
   });
 
+  test('resumes on opening if the connection dropped', async () => {
+    const app = await launchSynced({ getFailure: failOn('2026-06-01', 'offline') });
+    await app.refresh();
+    app.device.getFailure = () => null;
+    await app.dispatch(refreshIfStale());
+    expect((await app.getFigures({ period: 'lastYear' })).isPartial).toBe(false);
+  });
+
   test('runs four requests at once, and no more', async () => {
     const app = await launchConnected({ latencyMs: 50 });
     const fetchFake = app.device.fetch.getMockImplementation();
@@ -126,6 +134,15 @@ describe('"no sales"', () => {
     jest.setSystemTime(NOW + 400 * DAY_MS);
     await app.refresh();
     expect(app.device.requestedDates).toContain('2027-01-09');
+  });
+
+  test('for a year that was only just due is requested again', async () => {
+    jest.setSystemTime(Date.parse('2027-01-06T18:00:00Z'));
+    const app = await launchSynced({ getFailure: failOn('2026', 'noSales') });
+    await app.refresh();
+    app.device.requestedDates = [];
+    await app.refresh();
+    expect(app.device.requestedDates).toContain('2026');
   });
 
   test('three days after its date is final', async () => {

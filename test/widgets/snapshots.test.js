@@ -139,6 +139,14 @@ describe('snapshots are rebuilt', () => {
     expect(readSnapshots(app)).toEqual([]);
   });
 
+  test('after a sync in which only an old report failed', async () => {
+    await app.refresh();
+    jest.setSystemTime(NOW + 86_400_000);
+    app.device.getFailure = ({ reportDate }) => reportDate === '2018' && 'serverError';
+    await app.refresh();
+    expect(readSnapshots(app)[0].periodText).toBe('11 Jan');
+  });
+
   test('but not after a failed sync', async () => {
     await app.refresh();
     const expectedJson = app.device.snapshotsJson;

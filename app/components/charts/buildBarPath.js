@@ -20,9 +20,9 @@ export function buildBarPath({ center, barWidth, baseY, valueY, minHeight = 1.5 
   const top = valueY > baseY ? baseY : baseY - height;
   const radius = Math.min(MAX_RADIUS, barWidth / 2, height / 2);
   const [innerWidth, innerHeight] = [barWidth - 2 * radius, height - 2 * radius];
-  const turn = (x, y) => `a${radius},${radius} 0 0 1 ${x * radius},${y * radius}`;
+  const buildArc = (x, y) => `a${radius},${radius} 0 0 1 ${x * radius},${y * radius}`;
   return (
-    `M${center - innerWidth / 2},${top}h${innerWidth}${turn(1, 1)}v${innerHeight}${turn(-1, 1)}` +
-    `h${-innerWidth}${turn(-1, -1)}v${-innerHeight}${turn(1, -1)}z`
+    `M${center - innerWidth / 2},${top}h${innerWidth}${buildArc(1, 1)}v${innerHeight}${buildArc(-1, 1)}` +
+    `h${-innerWidth}${buildArc(-1, -1)}v${-innerHeight}${buildArc(1, -1)}z`
   );
 }

@@ -7,8 +7,8 @@ import { RADII, SIZES, TONES } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
-/** A tinted message with an optional `{ label, onPress }` action. `children` go below its text. */
-export function Banner({ tone, icon, title, text, action, children }) {
+/** A tinted message with an optional `{ label, onPress }` action.  */
+export function Banner({ tone, icon, title, text, action }) {
   const { colors, isLargeText } = useTheme();
   const { foreground, background } = TONES[tone];
   useAnnouncement(tone === 'negative' && title);
@@ -38,7 +38,7 @@ export function Banner({ tone, icon, title, text, action, children }) {
             {text}
           </AppText>
         ) : null}
-        {children}
+
         {isActionBelow && actionButton}
       </View>
       {!isActionBelow && actionButton}

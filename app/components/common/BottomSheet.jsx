@@ -1,5 +1,7 @@
+import { useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 
 import { AppText } from './AppText';
 import { FadeIn } from './FadeIn';
@@ -7,12 +9,18 @@ import { IconButton } from './IconButton';
 import { RADII, SPACING } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 
-/** A sheet from the bottom edge, or a centred dialog in a wide window. `children` must scroll. */
-export function BottomSheet({ isVisible, title, onClose, children }) {
+function OpenSheet({ title, onClose, children }) {
   const styles = useStyles();
   const { isWide } = useTheme();
   const insets = useSafeAreaInsets();
-  if (!isVisible) return null;
+  const launchCount = useSelector((state) => state.session.externalLaunchCount);
+  const [initialLaunchCount] = useState(launchCount);
+
+  // A widget or reminder tap opens Stats, which this sheet would otherwise cover.
+  useEffect(() => {
+    if (launchCount !== initialLaunchCount) onClose();
+  }, [launchCount, initialLaunchCount, onClose]);
+
   return (
     <Modal transparent supportedOrientations={['portrait', 'landscape']} onRequestClose={onClose}>
       <View
@@ -46,6 +54,11 @@ export function BottomSheet({ isVisible, title, onClose, children }) {
       </View>
     </Modal>
   );
+}
+
+/** A sheet from the bottom edge, or a centred dialog in a wide window. `children` must scroll. */
+export function BottomSheet({ isVisible, ...sheetProps }) {
+  return isVisible ? <OpenSheet {...sheetProps} /> : null;
 }
 
 const useStyles = createThemedStyles((colors) => ({

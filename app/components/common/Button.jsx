@@ -10,11 +10,11 @@ const LABEL_COLORS = {
   primary: 'onAccent',
   secondary: 'text',
   destructive: 'negative',
-  plain: 'accentText',
+
   disabled: 'secondaryText',
 };
 
-/** `variant` is 'primary', 'secondary', 'destructive' or 'plain'. */
+/** `variant` is 'primary', 'secondary' or 'destructive'. */
 export function Button({
   label,
   icon,
@@ -22,7 +22,6 @@ export function Button({
   isCompact,
   isDisabled,
   isBusy,
-  style,
   onPress,
 }) {
   const styles = useStyles();
@@ -35,7 +34,7 @@ export function Button({
       isDisabled={Boolean(isDisabled || isBusy)}
       aria-busy={isBusy}
       onPress={onPress}
-      style={[styles.button, styles[appearance], isCompact && styles.compact, style]}
+      style={[styles.button, styles[appearance], isCompact && styles.compact]}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />
@@ -72,6 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.strongBorder },
   destructive: { backgroundColor: colors.negativeTint },
-  plain: {},
+
   disabled: { backgroundColor: colors.strongBorder },
 }));

@@ -21,11 +21,6 @@ export function ProgressBar({ label, fraction, style }) {
   );
 }
 
-/** Returns the fraction done of a `{ completedCount, totalCount }`, or 0 if the total is unknown. */
-export function getProgressFraction(progress) {
-  return progress?.totalCount ? progress.completedCount / progress.totalCount : 0;
-}
-
 const useStyles = createThemedStyles((colors) => ({
   track: { height: 6, borderRadius: 3, backgroundColor: colors.strongBorder },
   fill: { height: 6, minWidth: 6, borderRadius: 3, backgroundColor: colors.accent },

@@ -1,24 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { getProgressFraction, ProgressBar } from './ProgressBar';
+import { ProgressBar } from './ProgressBar';
 import { formatCount } from '../../utils/formatNumbers';
 
 /** A titled progress bar for a `{ completedCount, totalCount }`, which may still be null. */
-export function TaskProgress({ title, progress, color }) {
+export function TaskProgress({ title, progress }) {
+  const hasTotal = progress?.totalCount > 0;
   return (
     <View style={styles.container}>
       <View style={styles.texts}>
-        <AppText variant="secondary" weight="medium" color={color}>
+        <AppText variant="secondary" weight="medium">
           {title}
         </AppText>
-        {progress?.totalCount > 0 && (
-          <AppText variant="secondary" color={color ?? 'secondaryText'}>
+        {hasTotal && (
+          <AppText variant="secondary" color="secondaryText">
             {formatCount(progress.completedCount)} of {formatCount(progress.totalCount)}
           </AppText>
         )}
       </View>
-      <ProgressBar label={title} fraction={getProgressFraction(progress)} />
+      <ProgressBar
+        label={title}
+        fraction={hasTotal ? progress.completedCount / progress.totalCount : 0}
+      />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useOverview } from '../../hooks/useFigures';
 import { selectIsDemo } from '../../store/settingsSlice';
-import { refresh } from '../../store/syncThunks';
+import { requestRefresh } from '../../store/syncThunks';
 import { Banner } from '../common/Banner';
 
 function selectCanStartSync({ session, sync }) {
@@ -21,7 +21,7 @@ export function LoadHistoryBanner() {
       tone="accent"
       icon="download-cloud"
       title="Apple has older reports"
-      action={{ label: 'Load history', onPress: () => dispatch(refresh()) }}
+      action={{ label: 'Load history', onPress: () => dispatch(requestRefresh()) }}
     />
   );
 }

@@ -17,11 +17,11 @@ function RateLimitBanner({ pausedUntil }) {
 }
 
 /** The running sync's progress, or its rate limit countdown. Only this re-renders for each report. */
-export function SyncProgress({ title = 'Loading reports' }) {
+export function SyncProgress() {
   const { progress, pausedUntil } = useSelector((state) => state.sync);
   return pausedUntil ? (
     <RateLimitBanner pausedUntil={pausedUntil} />
   ) : (
-    <TaskProgress title={title} progress={progress} />
+    <TaskProgress title="Loading reports" progress={progress} />
   );
 }

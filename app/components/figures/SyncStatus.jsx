@@ -7,7 +7,7 @@ import { getSyncErrorText } from '../../constants/syncErrorTexts';
 import { useOverview } from '../../hooks/useFigures';
 import { selectHasCredential } from '../../store/sessionSlice';
 import { selectIsDemo } from '../../store/settingsSlice';
-import { refresh } from '../../store/syncThunks';
+import { requestRefresh } from '../../store/syncThunks';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 
@@ -41,7 +41,7 @@ export function SyncStatus({ isProgressHidden = false }) {
       />
     );
   }
-  if (!isDemo && (!isOnline || error?.kind === 'offline')) {
+  if (!isDemo && !isOnline) {
     const advice = hasReports ? 'Showing saved figures.' : 'Connect to load your sales.';
     return <Banner tone="warning" icon="wifi-off" title={`You’re offline. ${advice}`} />;
   }
@@ -49,7 +49,7 @@ export function SyncStatus({ isProgressHidden = false }) {
     const { title, advice, isKeyProblem } = getSyncErrorText(error);
     const action = isKeyProblem
       ? { label: 'Replace key', onPress: openKeySetup }
-      : { label: 'Try again', onPress: () => dispatch(refresh()) };
+      : { label: 'Try again', onPress: () => dispatch(requestRefresh()) };
     return (
       <Banner tone="negative" icon="alert-circle" title={title} text={advice} action={action} />
     );

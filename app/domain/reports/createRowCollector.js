@@ -1,6 +1,7 @@
 // The one row validator. It takes arrays of cells, however they were split.
-import { getRangeKey } from '../dates';
+import { REQUIRED_FIELDS } from './columns';
 import { readHeader, resolveDateRanges } from './layout';
+import { mergeGroups } from './mergeGroups';
 import { EXPONENT_PATTERN, resolveNumbers } from './numbers';
 import { createLineError, quoteCell, ReportFileError } from './ReportFileError';
 
@@ -10,6 +11,15 @@ const TOTAL_LABEL_PATTERN = /^\s*(grand )?(totals?|sum):?\s*$/i;
 
 function isBlank(cell) {
   return cell.trim() === '';
+}
+
+/** Sorting a whole sheet moves its header down among the rows, and those above it are not titles. */
+function assertIsTitle(cells, lineNumber) {
+  if (cells.filter((cell) => !isBlank(cell)).length < REQUIRED_FIELDS.length) return;
+  throw createLineError(
+    lineNumber,
+    'this row comes before the header. Move the header to the top.',
+  );
 }
 
 function assertCellCount(cells, header, lineNumber, isLastLine) {
@@ -46,24 +56,6 @@ function readRow(cells, indexes) {
     subscription: cells[indexes.subscription]?.trim() ?? '',
     subscriptionPeriod: cells[indexes.subscriptionPeriod]?.trim() ?? '',
   };
-}
-
-/** Merges the groups of each date range. A group that repeats an earlier one exactly is dropped. */
-function mergeGroups(groups, ranges) {
-  const reports = new Map();
-  groups.forEach(({ rows }, index) => {
-    const rangeKey = getRangeKey(ranges[index]);
-    if (!reports.has(rangeKey)) reports.set(rangeKey, { dateRange: ranges[index], rowLists: [] });
-    const { rowLists } = reports.get(rangeKey);
-    const isRepeated = rowLists.some(
-      (list) => list.length === rows.length && JSON.stringify(list) === JSON.stringify(rows),
-    );
-    if (!isRepeated) rowLists.push(rows);
-  });
-  return [...reports.values()].map(({ dateRange, rowLists }) => ({
-    ...dateRange,
-    rows: rowLists.length === 1 ? rowLists[0] : rowLists.flat(),
-  }));
 }
 
 /** Pass each line's cells to `addRecord`, then call `finish` for `{ startDate, endDate, rows }[]`. */
@@ -104,7 +96,11 @@ export function createRowCollector(fileName) {
       if (cells.every(isBlank)) return;
       const nextHeader = readHeader(cells, lineNumber);
       if (nextHeader) [header, groupsByDates, group] = [nextHeader, new Map(), null];
-      if (nextHeader || !header) return;
+      if (nextHeader) return;
+      if (!header) {
+        assertIsTitle(cells, lineNumber);
+        return;
+      }
     }
     if (cells.length !== header.columnCount) assertCellCount(cells, header, lineNumber, isLastLine);
 

@@ -5,7 +5,7 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import Papa from 'papaparse';
 
-import { addDays, getRangeKey } from '../dates';
+import { addDays, getDayRange, getRangeKey } from '../dates';
 import { getReportFrequency } from '../reportCalendar';
 import { COLUMN_HEADERS, OTHER_REPORT_TYPES, REQUIRED_FIELDS } from './columns';
 import { parseReportFileName } from './fileName';
@@ -125,11 +125,10 @@ function readDateRanges(groups, formats) {
 }
 
 /**
- * Returns the date range of each `{ startText, endText, lineNumber }` in `groups`. One order of day
- * and month applies to the whole file. It is settled by the dates themselves, then by the date in
- * `fileName`, then by Apple's own spelling, MM/DD/YYYY. Otherwise the file is refused.
+ * One order of day and month applies to the whole file. It is settled by the dates themselves, then
+ * by the file name's `dateDigits`, then by Apple's own spelling, MM/DD/YYYY. Otherwise it throws.
  */
-export function resolveDateRanges(groups, fileName) {
+function chooseDateOrder(groups, dateDigits) {
   const monthFirst = readDateRanges(groups, MONTH_FIRST_FORMATS);
   const dayFirst = readDateRanges(groups, DAY_FIRST_FORMATS);
   if (monthFirst.error && dayFirst.error) throw monthFirst.error;
@@ -140,7 +139,6 @@ export function resolveDateRanges(groups, fileName) {
   );
   if (!ambiguousGroup) return monthFirst.ranges;
 
-  const { dateDigits } = parseReportFileName(fileName);
   const namedReading = [monthFirst, dayFirst].find(({ ranges }) =>
     ranges.some(({ endDate }) => endDate.replaceAll('-', '') === dateDigits),
   );
@@ -148,6 +146,19 @@ export function resolveDateRanges(groups, fileName) {
   if (APPLE_DATE_PATTERN.test(ambiguousGroup.startText)) return monthFirst.ranges;
   throw createLineError(
     ambiguousGroup.lineNumber,
-    `the date ${quoteCell(ambiguousGroup.startText)} is ambiguous: it could be day or month first. Save dates as YYYY-MM-DD, or keep Apple’s file name.`,
+    `the date ${quoteCell(ambiguousGroup.startText)} is ambiguous: it could be day or month first. Keep Apple’s file name, or choose the report as Apple sent it.`,
   );
+}
+
+/** Returns the date range of each `{ startText, endText, lineNumber }` in `groups`. */
+export function resolveDateRanges(groups, fileName) {
+  const { dateDigits } = parseReportFileName(fileName);
+  const ranges = chooseDateOrder(groups, dateDigits);
+
+  // A day-first spreadsheet takes Apple's 10/05/2026 for 10 May, and may save that in any spelling.
+  const [year, month, day] = ranges[0].startDate.split('-');
+  const isSwapped =
+    dateDigits === year + day + month &&
+    ranges.every((range) => getRangeKey(range) === getRangeKey(getDayRange(ranges[0].startDate)));
+  return isSwapped ? ranges.map(() => getDayRange(`${year}-${day}-${month}`)) : ranges;
 }

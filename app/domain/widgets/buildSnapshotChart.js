@@ -1,7 +1,7 @@
 import { extent } from 'd3-array';
 
 import { formatAxisDate } from '../../utils/formatDates';
-import { getChartPoints } from '../series';
+import { getChartPoints, isLineChart } from '../series';
 
 function getPointStyle({ value, isContext, isSpread }) {
   if (value === null) return 'missing';
@@ -14,8 +14,7 @@ function getPointStyle({ value, isContext, isSpread }) {
  */
 export function buildSnapshotChart({ figure, seriesKind, bucketUnit, isAverage }) {
   const points = getChartPoints(figure, seriesKind);
-  // A line needs two points, so a one-bar series is drawn as that bar.
-  const isLine = (isAverage || seriesKind === 'accumulative') && points.length > 1;
+  const isLine = isLineChart({ points, seriesKind, isAverage });
   const values = points.map((point) => point.value);
   // An average varies little, so its line is scaled to its own range and not from zero.
   const [low, high] = extent(isAverage && isLine ? values : [0, ...values]);

@@ -8,12 +8,12 @@ import { TaskProgress } from '../../components/common/TaskProgress';
 import { useHistoryExport } from '../../hooks/useHistoryExport';
 
 export function ExportCard() {
-  const { progress, start, cancel } = useHistoryExport();
+  const { progress, errorText, startExport, cancelExport } = useHistoryExport();
   if (progress) {
     return (
       <Card style={styles.card}>
         <TaskProgress title="Exporting" progress={progress} />
-        <Button label="Cancel export" variant="secondary" isCompact onPress={cancel} />
+        <Button label="Cancel export" variant="secondary" isCompact onPress={cancelExport} />
       </Card>
     );
   }
@@ -22,8 +22,9 @@ export function ExportCard() {
       <ListRow
         leading={<IconBadge icon="share" />}
         title="Export history"
-        subtitle="A backup that Import reads back. It holds no key."
-        onPress={start}
+        subtitle={errorText ?? 'A backup that Import reads back. It holds no key.'}
+        subtitleColor={errorText ? 'negative' : 'secondaryText'}
+        onPress={startExport}
       />
     </ListCard>
   );

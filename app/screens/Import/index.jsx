@@ -46,7 +46,7 @@ function ImportFooter({ flow, fileCount }) {
   if (flow.stage === 'idle' || flow.stage === 'done') {
     return <Button label="Choose files" icon="file-plus" onPress={flow.chooseFiles} />;
   }
-  const cancelButton = <Button label="Cancel" variant="secondary" onPress={flow.cancel} />;
+  const cancelButton = <Button label="Cancel" variant="secondary" onPress={flow.cancelImport} />;
   if (flow.stage !== 'previewing') {
     return (
       <>
@@ -62,7 +62,10 @@ function ImportFooter({ flow, fileCount }) {
     <ButtonRow>
       {cancelButton}
       {fileCount > 0 ? (
-        <Button label={`Import ${formatQuantity(fileCount, 'file')}`} onPress={flow.confirm} />
+        <Button
+          label={`Import ${formatQuantity(fileCount, 'file')}`}
+          onPress={flow.importPreviewedFiles}
+        />
       ) : (
         <Button label="Choose files" onPress={flow.chooseFiles} />
       )}

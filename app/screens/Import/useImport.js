@@ -31,10 +31,12 @@ export function useImport() {
   }
 
   async function chooseFiles() {
+    // The earlier copies are deleted first, because a new copy may get the same path.
+    setState(IDLE_STATE);
     const pickedFiles = await services.files.pickFiles({ multiple: true });
     if (pickedFiles.length === 0) return;
     setState({ stage: 'reading', files: pickedFiles, filePreviews: [] });
-    const previews = await task.run((options) => dispatch(previewImport(pickedFiles, options)));
+    const previews = await task.runTask((options) => dispatch(previewImport(pickedFiles, options)));
     // Files with errors come first, so that they are seen among hundreds.
     setState({
       stage: 'previewing',
@@ -43,10 +45,10 @@ export function useImport() {
     });
   }
 
-  async function confirm() {
+  async function importPreviewedFiles() {
     const importableFiles = filePreviews.filter(isImportable).map((preview) => preview.file);
     setState({ ...state, stage: 'importing' });
-    const { importedCount, failures } = await task.run((options) =>
+    const { importedCount, failures } = await task.runTask((options) =>
       dispatch(confirmImport(importableFiles, options)),
     );
     setState({
@@ -62,7 +64,7 @@ export function useImport() {
     ...state,
     progress: task.progress,
     chooseFiles: () => chooseFiles().catch(handleFailure),
-    confirm: () => confirm().catch(handleFailure),
-    cancel: () => (task.progress ? task.cancel() : setState(IDLE_STATE)),
+    importPreviewedFiles: () => importPreviewedFiles().catch(handleFailure),
+    cancelImport: () => (task.progress ? task.cancelTask() : setState(IDLE_STATE)),
   };
 }

@@ -7,7 +7,7 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { SyncProgress } from '../../components/figures/SyncProgress';
-import { refresh } from '../../store/syncThunks';
+import { requestRefresh } from '../../store/syncThunks';
 
 const STATS_STATE = { routes: [{ name: 'Tabs' }] };
 
@@ -18,7 +18,7 @@ export function FirstSync() {
 
   useEffect(() => {
     let isMounted = true;
-    dispatch(refresh()).then(() => isMounted && navigation.reset(STATS_STATE));
+    dispatch(requestRefresh()).then(() => isMounted && navigation.reset(STATS_STATE));
     return () => {
       isMounted = false;
     };

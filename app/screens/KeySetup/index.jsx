@@ -42,7 +42,7 @@ export function KeySetupScreen() {
   const visibleFields = isGuided ? [CREDENTIAL_FIELDS[stepIndex]] : CREDENTIAL_FIELDS;
   const hasVisibleError = visibleFields.some((name) => formik.touched[name] && formik.errors[name]);
 
-  async function advance() {
+  async function submitStep() {
     const errors = await formik.validateForm();
     const invalidIndex = CREDENTIAL_FIELDS.findIndex((name) => errors[name]);
     if (isGuided && invalidIndex !== -1 && invalidIndex <= stepIndex) {
@@ -80,7 +80,7 @@ export function KeySetupScreen() {
         label={isTestStep ? 'Test' : 'Next'}
         isDisabled={hasVisibleError}
         isBusy={formik.isSubmitting}
-        onPress={advance}
+        onPress={submitStep}
       />
     </>
   );
@@ -95,7 +95,7 @@ export function KeySetupScreen() {
           onChange={setEntry}
         />
         {isGuided ? (
-          <GuidedStep stepIndex={stepIndex} onSubmit={advance} />
+          <GuidedStep stepIndex={stepIndex} onSubmit={submitStep} />
         ) : (
           CREDENTIAL_FIELDS.map((name) => <CredentialField key={name} name={name} />)
         )}

@@ -2,12 +2,14 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { getSyncErrorText } from '../../constants/syncErrorTexts';
+import { getSyncErrorText, summarizeSyncError } from '../../constants/syncErrorTexts';
 import { useServices } from '../../context/ServicesContext';
 import { credentialSchema } from '../../domain/credential';
+import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { isOtherVendor } from '../../services/account';
 import { testCredential } from '../../services/appStoreConnect/testCredential';
 import { connectKey } from '../../store/accountThunks';
+import { AbortError } from '../../utils/async';
 
 const INITIAL_VALUES = {
   issuerId: '',
@@ -24,12 +26,13 @@ const INITIAL_VALUES = {
 export function useKeySetup({ onFailure }) {
   const dispatch = useDispatch();
   const services = useServices();
+  const { runTask } = useCancellableTask();
   const [stage, setStage] = useState('editing');
   const [failure, setFailure] = useState(null);
 
   const getCredential = (values) => credentialSchema.cast(values, { stripUnknown: true });
 
-  async function connect(values) {
+  async function connectCredential(values) {
     const isConnected = await dispatch(connectKey(getCredential(values)));
     setStage(isConnected ? 'connected' : 'editing');
   }
@@ -38,10 +41,13 @@ export function useKeySetup({ onFailure }) {
     const credential = getCredential(values);
     setFailure(null);
     try {
-      await testCredential({ credential, fetch: services.fetch });
+      // Leaving the screen aborts the test, so that a discarded key is never stored.
+      await runTask(({ signal }) => testCredential({ credential, fetch: services.fetch, signal }));
       if (await isOtherVendor(services, credential.vendorNumber)) setStage('confirmingVendor');
-      else await connect(values);
-    } catch ({ kind = 'storage', detail }) {
+      else await connectCredential(values);
+    } catch (error) {
+      if (error instanceof AbortError) return;
+      const { kind, detail } = summarizeSyncError(error);
       const { title, advice } = getSyncErrorText({ kind, detail });
       if (kind === 'invalidVendor') setFieldError('vendorNumber', `${title}. ${advice}`);
       else setFailure({ title, advice });
@@ -59,7 +65,7 @@ export function useKeySetup({ onFailure }) {
     formik,
     stage,
     failure,
-    confirmVendor: () => connect(formik.values),
+    confirmVendor: () => connectCredential(formik.values),
     cancelVendor: () => setStage('editing'),
   };
 }

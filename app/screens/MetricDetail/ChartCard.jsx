@@ -20,7 +20,12 @@ import {
   describeUnconvertedAmounts,
 } from '../../domain/figureText';
 import { METRICS } from '../../domain/metrics';
-import { getAccumulativeRestriction, getChartPoints, SERIES_LABELS } from '../../domain/series';
+import {
+  getAccumulativeRestriction,
+  getChartPoints,
+  isLineChart,
+  SERIES_LABELS,
+} from '../../domain/series';
 import { useSelectionHaptic } from '../../hooks/useSelectionHaptic';
 import { formatPeriodDates, formatPointDates } from '../../utils/formatDates';
 
@@ -84,7 +89,7 @@ export function ChartCard({ metric, figures }) {
       </View>
       <SeriesChart
         {...chartProps}
-        isLine={points.length > 1 && (isSampleOnly || seriesKind === 'accumulative')}
+        isLine={isLineChart({ points, seriesKind, isAverage: isSampleOnly })}
         isAverage={isSampleOnly}
         selectedIndex={selectedIndex}
         minHeight={isWide ? 300 : 170}

@@ -23,7 +23,9 @@ import {
 import { METRICS, UNAVAILABLE_TEXT } from '../../domain/metrics';
 import { averageSeries, getChartPoints } from '../../domain/series';
 
-function CardFrame({ metric, figures, hasChevron, hint, style, children }) {
+const PARTIAL_ACTIONS = [{ name: 'explainPartial', label: 'See what is missing' }];
+
+function CardFrame({ metric, figures, hasChevron, hint, style, onPartialPress, children }) {
   const navigation = useNavigation();
   const { isNarrow, isLargeText } = useTheme();
   const figure = figures.metrics[metric];
@@ -41,6 +43,9 @@ function CardFrame({ metric, figures, hasChevron, hint, style, children }) {
       role="link"
       label={label.join(', ')}
       accessibilityHint={hint}
+      // VoiceOver cannot reach a button inside another, so the Partial badge is an action of the card.
+      accessibilityActions={figure.isAvailable && figures.isPartial ? PARTIAL_ACTIONS : undefined}
+      onAccessibilityAction={onPartialPress}
       onPress={() => navigation.navigate('MetricDetail', { metric })}
       style={styles.grow}
     >
@@ -71,7 +76,14 @@ export function HeadlineCard({ metric, figures, onPartialPress }) {
   };
   const hint = describeChart({ label: METRICS[metric].label, ...chartProps });
   return (
-    <CardFrame metric={metric} figures={figures} hasChevron hint={hint} style={styles.headlineCard}>
+    <CardFrame
+      metric={metric}
+      figures={figures}
+      hasChevron
+      hint={hint}
+      onPartialPress={onPartialPress}
+      style={styles.headlineCard}
+    >
       <View>
         <HeadlineFigure
           text={chartProps.formatValue(figure.value)}
@@ -91,7 +103,12 @@ export function SmallCard({ metric, figures, onPartialPress }) {
   const series = METRICS[metric].isSampleOnly ? figure.series : averageSeries(figure.series);
   const values = [...figure.contextSeries, ...series].map((point) => point.value);
   return (
-    <CardFrame metric={metric} figures={figures} style={styles.smallCard}>
+    <CardFrame
+      metric={metric}
+      figures={figures}
+      onPartialPress={onPartialPress}
+      style={styles.smallCard}
+    >
       <View style={styles.figureRow}>
         <AppText variant="figure">
           {createValueFormatter(metric, figures.currency)(figure.value, 'compact')}

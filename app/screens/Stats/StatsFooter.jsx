@@ -9,7 +9,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useOverview } from '../../hooks/useFigures';
 import { useNow } from '../../hooks/useNow';
 import { selectIsSyncing } from '../../store/syncSlice';
-import { refresh } from '../../store/syncThunks';
+import { requestRefresh } from '../../store/syncThunks';
 import { formatUpdateTime } from '../../utils/formatDates';
 
 export function StatsFooter() {
@@ -28,7 +28,7 @@ export function StatsFooter() {
       <Touchable
         label={`Refresh. ${text}`}
         isDisabled={isSyncing}
-        onPress={() => dispatch(refresh())}
+        onPress={() => dispatch(requestRefresh())}
         style={styles.button}
       >
         <Icon name="refresh-cw" size={12} color="accentText" />

@@ -18,7 +18,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useFigures } from '../../hooks/useFigures';
 import { selectIsDemo } from '../../store/settingsSlice';
 import { selectIsSyncing } from '../../store/syncSlice';
-import { refresh, refreshIfStale } from '../../store/syncThunks';
+import { requestRefresh, refreshIfStale } from '../../store/syncThunks';
 import { sleep } from '../../utils/async';
 import { formatPeriodDates } from '../../utils/formatDates';
 
@@ -42,7 +42,7 @@ export function StatsScreen() {
 
   async function handlePull() {
     setIsPulling(true);
-    await Promise.race([dispatch(refresh()), sleep(MAX_SPINNER_MS)]);
+    await Promise.race([dispatch(requestRefresh()), sleep(MAX_SPINNER_MS)]);
     setIsPulling(false);
   }
 

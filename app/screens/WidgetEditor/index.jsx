@@ -37,7 +37,7 @@ export function WidgetEditorScreen({ route, navigation }) {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
 
-  async function finishWith(action, toastText) {
+  async function dispatchAndClose(action, toastText) {
     if (isSaving) return;
     setIsSaving(true);
     setIsConfirmingDelete(false);
@@ -61,7 +61,7 @@ export function WidgetEditorScreen({ route, navigation }) {
             label="Save"
             isCompact
             isDisabled={!draft.isValid}
-            onPress={() => finishWith(saveWidget(config), 'Widget style saved')}
+            onPress={() => dispatchAndClose(saveWidget(config), 'Widget style saved')}
           />
         }
       />
@@ -96,7 +96,9 @@ export function WidgetEditorScreen({ route, navigation }) {
                 draft.isChanged && 'The copy gets your changes; the original stays as it was'
               }
               hasChevron={false}
-              onPress={() => finishWith(saveWidget({ ...config, id: undefined }), 'Copy saved')}
+              onPress={() =>
+                dispatchAndClose(saveWidget({ ...config, id: undefined }), 'Copy saved')
+              }
             />
           )}
           <ListRow
@@ -113,7 +115,7 @@ export function WidgetEditorScreen({ route, navigation }) {
         title="Delete this widget style?"
         message="Widgets that use it will ask you to choose another."
         confirmLabel="Delete style"
-        onConfirm={() => finishWith(deleteWidget(config.id), 'Widget style deleted')}
+        onConfirm={() => dispatchAndClose(deleteWidget(config.id), 'Widget style deleted')}
         onCancel={() => setIsConfirmingDelete(false)}
       />
       <ConfirmSheet

@@ -6,8 +6,8 @@ import { getReportCalendar } from '../../domain/reportCalendar';
  * Resolves if `credential` can read sales reports. Listing apps proves neither the role nor the
  * vendor number, so one published day is requested too.
  */
-export async function testCredential({ credential, fetch }) {
-  const api = createSalesApi({ credential, fetch });
+export async function testCredential({ credential, fetch, signal }) {
+  const api = createSalesApi({ credential, fetch, signal });
   await api.listApps();
   try {
     await api.getDay(addDays(getReportCalendar(Date.now()).lastDueDate, -1));

@@ -24,12 +24,11 @@ export function createStorage({ sqlite, ratesSource }) {
     return database;
   }
 
-  async function openOnce(name) {
-    if (!databases.has(name)) databases.set(name, await openFile(name));
-    return databases.get(name);
-  }
-
-  const getDatabase = (name) => enqueue(openOnce, name);
+  const getDatabase = (name) =>
+    enqueue(async () => {
+      if (!databases.has(name)) databases.set(name, await openFile(name));
+      return databases.get(name);
+    });
 
   return {
     getDatabase,
@@ -37,10 +36,11 @@ export function createStorage({ sqlite, ratesSource }) {
     write: async (name, task) => (await getDatabase(name)).write(task),
     deleteDatabase: (name) =>
       enqueue(async () => {
-        // expo-sqlite throws when asked to delete a file that does not exist, so it is opened first.
-        const database = await openOnce(name);
+        const database = databases.get(name);
         databases.delete(name);
-        await database.close();
+        // expo-sqlite refuses to delete a file that is open or does not exist. Opening one creates it.
+        await (database?.close() ??
+          (await sqlite.openDatabaseAsync(FILE_NAMES[name])).closeAsync());
         await sqlite.deleteDatabaseAsync(FILE_NAMES[name]);
       }),
   };

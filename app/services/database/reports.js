@@ -39,7 +39,7 @@ export async function listApiRangeKeys(connection) {
   const reports = await connection.getAllAsync(
     `SELECT start_date AS startDate, end_date AS endDate
      FROM reports LEFT JOIN requests USING (start_date, end_date)
-     WHERE source <> 'import' AND (row_count > 0 OR state = 'loaded')`,
+     WHERE source = 'api' AND (row_count > 0 OR state = 'loaded')`,
   );
   return new Set(reports.map(getRangeKey));
 }

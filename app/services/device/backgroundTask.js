@@ -5,7 +5,7 @@ const TASK_NAME = 'refresh-reports';
 // The earliest that iOS may wake the app again. The task itself refreshes at most once a day.
 const MINIMUM_INTERVAL_MINUTES = 4 * 60;
 
-/** Call at module scope: iOS can launch the app for the task without mounting any component. */
+/** Call at module scope: the task must be defined before iOS runs it, whatever is mounted. */
 export function installBackgroundTask({ onRun, onExpire }) {
   defineTask(TASK_NAME, async () => {
     const subscription = BackgroundTask.addExpirationListener(onExpire);
@@ -18,5 +18,8 @@ export function installBackgroundTask({ onRun, onExpire }) {
       subscription.remove();
     }
   });
-  return BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
+  // Background refresh is best effort: if iOS refuses it, the app still refreshes when opened.
+  BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch(
+    () => {},
+  );
 }

@@ -1,8 +1,10 @@
 import { Deflate } from 'pako';
 
 import { MAX_REPORT_BYTES } from '../../domain/reports/decodeReport';
+import { formatExportFileName } from '../../domain/reports/fileName';
 import { formatReportLines, REPORT_HEADER_LINE } from '../../domain/reports/formatSalesReport';
 import { throwIfAborted } from '../../utils/async';
+import { getProperties } from '../database/properties';
 import { listReportRows, listStoredReports } from '../database/reports';
 
 function createPart() {
@@ -40,9 +42,15 @@ export async function exportHistory({
     onProgress({ completedCount: index + 1, totalCount: reports.length });
   }
 
-  return parts.map(({ deflater }, index) => {
+  const { vendorHash } = await database.read(getProperties);
+  return parts.map(({ deflater }, partIndex) => {
     deflater.push(new Uint8Array(), true);
-    const suffix = parts.length > 1 ? `-part-${index + 1}-of-${parts.length}` : '';
-    return { name: `takings-history-${today}${suffix}.txt.gz`, bytes: deflater.result };
+    const name = formatExportFileName({
+      date: today,
+      vendorHash,
+      partIndex,
+      partCount: parts.length,
+    });
+    return { name, bytes: deflater.result };
   });
 }

@@ -3,18 +3,16 @@ import { readReportFile } from './readReportFile';
 import { summarizeReport } from '../../domain/importPreview';
 import { ReportFileError } from '../../domain/reports/ReportFileError';
 import { yieldToEventLoop } from '../../utils/async';
-import { getProperties } from '../database/properties';
 import { listApiRangeKeys, saveReports } from '../database/reports';
 
 /** Resolves to one `{ file, reports, errorMessage }` for each of `files`. Stores nothing. */
 export async function previewFiles({ database, files, signal, onProgress }) {
-  const { vendorHash } = await database.read(getProperties);
   const apiRangeKeys = await database.read(listApiRangeKeys);
   const filePreviews = [];
   for (const file of files) {
     await yieldToEventLoop(signal);
     try {
-      const reports = await readReportFile(file, { vendorHash, signal });
+      const reports = await readReportFile(file, { database, signal });
       const summaries = reports.map((report) => summarizeReport(report, apiRangeKeys));
       filePreviews.push({ file, reports: summaries, errorMessage: null });
     } catch (error) {
@@ -31,14 +29,13 @@ export async function previewFiles({ database, files, signal, onProgress }) {
  * `signal` aborts, the file in progress rolls back and the earlier ones stay.
  */
 export async function importFiles({ database, files, signal, onProgress }) {
-  const { vendorHash } = await database.read(getProperties);
   const yieldOrAbort = () => yieldToEventLoop(signal);
   const failures = [];
   let importedCount = 0;
   for (const file of files) {
     try {
       await yieldOrAbort();
-      const reports = await readReportFile(file, { vendorHash, signal });
+      const reports = await readReportFile(file, { database, signal });
       await database.write(
         (connection) =>
           saveReports(connection, reports, { source: 'import', onBatchEnd: yieldOrAbort }),

@@ -1,22 +1,31 @@
 import { hashVendorNumber } from '../../domain/credential';
 import { getReportCalendar } from '../../domain/reportCalendar';
 import { assertReportSize, decodeReport } from '../../domain/reports/decodeReport';
-import { parseReportFileName } from '../../domain/reports/fileName';
+import { isOtherVendorExport, parseReportFileName } from '../../domain/reports/fileName';
 import { parseSalesReport } from '../../domain/reports/parseSalesReport';
 import { ReportFileError } from '../../domain/reports/ReportFileError';
+import { restoreNumericSkus } from '../../domain/reports/restoreNumericSkus';
 import { formatDate } from '../../utils/formatDates';
+import { listApps } from '../database/apps';
+import { getProperties } from '../database/properties';
 
-/**
- * Parses a picked `{ name, size, readBytes }` file, or throws ReportFileError. `vendorHash` is that
- * of the target database; the demo database has none and accepts any vendor.
- */
-export async function readReportFile(file, { vendorHash, signal }) {
-  const { vendorNumber } = parseReportFileName(file.name);
-  if (vendorHash && vendorNumber && hashVendorNumber(vendorNumber) !== vendorHash) {
+function assertSameVendor(fileName, vendorHash) {
+  const { vendorNumber } = parseReportFileName(fileName);
+  if (vendorNumber && hashVendorNumber(vendorNumber) !== vendorHash) {
     throw new ReportFileError(
       `This report is for vendor ${vendorNumber}, which isn’t the connected account.`,
     );
   }
+  if (isOtherVendorExport(fileName, vendorHash)) {
+    throw new ReportFileError('This history was exported from another vendor’s account.');
+  }
+}
+
+/** Parses a picked `{ name, size, readBytes }` file for `database`, or throws ReportFileError. */
+export async function readReportFile(file, { database, signal }) {
+  // The demo database has no vendor, and accepts any.
+  const { vendorHash } = await database.read(getProperties);
+  if (vendorHash) assertSameVendor(file.name, vendorHash);
   assertReportSize(file.size);
   const bytes = await file.readBytes().catch(() => {
     throw new ReportFileError('The file couldn’t be opened. Choose it again.');
@@ -31,5 +40,9 @@ export async function readReportFile(file, { vendorHash, signal }) {
       `The report runs to ${formatDate(futureReport.endDate)}, which isn’t over yet. Check the dates in the file.`,
     );
   }
-  return reports;
+  const apps = await database.read(listApps);
+  return restoreNumericSkus(
+    reports,
+    apps.map((app) => app.sku),
+  );
 }

@@ -1,16 +1,17 @@
 import { CORRECTION_DAY_COUNT } from './planRequests';
 import { addDays, getYear } from '../../domain/dates';
-import { getReportCalendar } from '../../domain/reportCalendar';
+import { getReportCalendar, YEARLY_PUBLICATION_DELAY_DAYS } from '../../domain/reportCalendar';
 import { saveReports } from '../database/reports';
 import { saveRequests } from '../database/requests';
 
 const PER_REPORT_FAILURE_KINDS = ['serverError', 'timeout', 'invalidResponse', 'unexpected'];
 
 // Apple also answers "no sales" before a report is published, and when it is late.
-function interpretNoSales({ endDate }) {
+function interpretNoSales({ startDate, endDate }) {
   const { today, lastDueDate } = getReportCalendar(Date.now());
   if (endDate > lastDueDate) return { state: 'notYetAvailable' };
-  const isFinal = today >= addDays(endDate, CORRECTION_DAY_COUNT);
+  const delayDays = startDate === endDate ? 0 : YEARLY_PUBLICATION_DELAY_DAYS;
+  const isFinal = today >= addDays(endDate, delayDays + CORRECTION_DAY_COUNT);
   return { state: isFinal ? 'loaded' : 'provisional', rows: [] };
 }
 

@@ -8,6 +8,7 @@ import { publishSnapshots } from '../widgets/publishSnapshots';
 export async function refreshReports(services, { signal, onProgress, onPause }) {
   const { storage, keychain, fetch } = services;
   const { mode } = await loadSettings(services);
+  let historyError;
   if (mode === 'demo') {
     await loadDemoHistory({ database: await storage.getDatabase(mode), signal, onProgress });
   } else {
@@ -15,7 +16,8 @@ export async function refreshReports(services, { signal, onProgress, onPause }) 
     if (!credential) return;
     const api = createSalesApi({ credential, fetch, signal });
     const database = await storage.getDatabase(mode);
-    await syncReports({ api, database, signal, onProgress, onPause });
+    historyError = await syncReports({ api, database, signal, onProgress, onPause });
   }
   await publishSnapshots(services);
+  if (historyError) throw historyError;
 }

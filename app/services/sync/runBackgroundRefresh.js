@@ -21,12 +21,12 @@ async function refreshRecentDays(services, signal) {
   const database = await storage.getDatabase(mode);
   const requests = await database.read(listRequests);
   const results = [];
-  const reportError = await runRequests(
+  const [failure] = await runRequests(
     planRequests({ requests, calendar, includeHistory: false }),
     (dateRange) => fetchReport(api, dateRange),
     (result) => results.push(result),
   );
-  if (reportError) throw reportError;
+  if (failure) throw failure.error;
 
   await database.write(async (connection) => {
     await saveResults(connection, results, 'api');

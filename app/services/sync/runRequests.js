@@ -1,25 +1,26 @@
 import pLimit from 'p-limit';
 
 const MAX_CONCURRENT_REQUESTS = 4;
-// One report can fail on its own, and must not block the others. This many in a row is an outage.
-const MAX_CONSECUTIVE_FAILURES = 8;
+// One report can fail on its own, and must not block the others. More in a row than there
+// are yearly reports is an outage.
+const MAX_CONSECUTIVE_FAILURES = 12;
 
 /**
  * Calls `request` for each range, four at a time, and passes each result to `onResult`, which runs
  * outside that limit. No request starts after a fatal error. Once all have settled, throws the
- * fatal error, or else resolves to the error of the first failed report, or null.
+ * fatal error, or else resolves to the results that failed on their own.
  */
 export async function runRequests(dateRanges, request, onResult) {
   const limit = pLimit(MAX_CONCURRENT_REQUESTS);
   let fatalError = null;
-  let reportError = null;
+  const failures = [];
   let consecutiveFailureCount = 0;
 
   async function requestUnlessStopped(dateRange) {
     if (fatalError) return null;
     try {
       const result = await request(dateRange);
-      reportError ??= result.error ?? null;
+      if (result.error) failures.push(result);
       consecutiveFailureCount = result.error ? consecutiveFailureCount + 1 : 0;
       if (consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES) fatalError ??= result.error;
       return result;
@@ -40,5 +41,5 @@ export async function runRequests(dateRanges, request, onResult) {
     }),
   );
   if (fatalError) throw fatalError;
-  return reportError;
+  return failures;
 }

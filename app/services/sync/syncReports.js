@@ -2,15 +2,16 @@ import { createBackoff } from './createBackoff';
 import { fetchReport, saveResults } from './fetchReport';
 import { planRequests } from './planRequests';
 import { runRequests } from './runRequests';
-import { getRangeKey } from '../../domain/dates';
-import { getReportCalendar } from '../../domain/reportCalendar';
+import { addDays, getRangeKey } from '../../domain/dates';
+import { getReportCalendar, RECENT_DAY_COUNT } from '../../domain/reportCalendar';
 import { saveApps } from '../database/apps';
 import { saveProperties } from '../database/properties';
 import { listRequests } from '../database/requests';
 
 /**
  * Loads the missing reports, committing each as it arrives. The first sync of a database loads the
- * last 30 published days; every later one loads history too.
+ * last 30 published days; every later one loads history too. An older report that fails on its own
+ * does not fail the sync, which resolves to that error, or to undefined.
  */
 export async function syncReports({ api, database, signal, onProgress, onPause }) {
   const runWithBackoff = createBackoff({ signal, onPause });
@@ -21,7 +22,7 @@ export async function syncReports({ api, database, signal, onProgress, onPause }
 
   const attemptedKeys = new Set();
   let completedCount = 0;
-  let reportError = null;
+  const failures = [];
   // If yesterday turns out to be unpublished, the 30 days start a day earlier: so plan again.
   for (;;) {
     const plan = planRequests({
@@ -34,7 +35,7 @@ export async function syncReports({ api, database, signal, onProgress, onPause }
     plan.forEach((dateRange) => attemptedKeys.add(getRangeKey(dateRange)));
     const reportProgress = () => onProgress({ completedCount, totalCount: attemptedKeys.size });
     reportProgress();
-    const error = await runRequests(
+    const planFailures = await runRequests(
       plan,
       (dateRange) => runWithBackoff(() => fetchReport(api, dateRange)),
       async (result) => {
@@ -43,12 +44,16 @@ export async function syncReports({ api, database, signal, onProgress, onPause }
         reportProgress();
       },
     );
-    reportError ??= error;
+    failures.push(...planFailures);
   }
-  if (reportError) throw reportError;
+
+  const recentStartDate = addDays(getReportCalendar(Date.now()).yesterday, -RECENT_DAY_COUNT);
+  const recentFailure = failures.find(({ startDate }) => startDate >= recentStartDate);
+  if (recentFailure) throw recentFailure.error;
 
   await database.write(
     (connection) => saveProperties(connection, { lastSyncedAt: Date.now() }),
     signal,
   );
+  return failures[0]?.error;
 }
