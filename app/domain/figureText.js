@@ -37,10 +37,10 @@ export function describeComparison(metric, figures) {
   if (!isAvailable) return UNAVAILABLE_TEXT;
   if (figures.isPartial) return describeLoadedDays(figures);
   if (noChangeReason === 'lifetime') return 'Lifetime has no previous period';
+
+  if (noChangeReason === 'previousPartial') return 'No comparison: earlier days are missing';
   const preposition = figures.period === 'yesterday' ? 'on' : 'in';
   const previousPeriod = `the previous ${PERIODS[figures.period].duration}`;
-  if (noChangeReason === 'previousPartial')
-    return `No comparison: reports are missing for ${previousPeriod}`;
   const previousText = createValueFormatter(metric, figures.currency)(previousValue);
   const suffix = noChangeReason === 'previousNotPositive' ? ', so no change is shown' : '';
   return `${previousText} ${preposition} ${previousPeriod}${suffix}`;

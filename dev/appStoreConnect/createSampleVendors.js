@@ -14,9 +14,16 @@ export function createVendor(apps, listRows) {
   };
 }
 
+/** Sourdough's iPad sales become refunds, which makes some of its days negative. */
+function scaleUnits({ appSku, device, units, proceeds }) {
+  const isRefunded = appSku === 'SOURDOUGH' && device === 'iPad' && proceeds > 0;
+  return isRefunded ? -5 * Math.abs(units) : units * (appSku === 'SOURDOUGH' ? 1 : 400);
+}
+
 /**
  * The test key's vendors: the demo's sample data, and a second vendor with one of its apps. With
- * `hasExtremeValues`, one app has a 60-character name and sales are 400 times as large.
+ * `hasExtremeValues`, one app has a 60-character name, one has negative days, and the others'
+ * sales are 400 times as large.
  */
 export function createSampleVendors(today, { hasExtremeValues = false } = {}) {
   const sampleApi = createSampleSalesApi(today);
@@ -29,7 +36,7 @@ export function createSampleVendors(today, { hasExtremeValues = false } = {}) {
     [TEST_CREDENTIAL.vendorNumber]: hasExtremeValues
       ? createVendor(
           listExtremeApps(),
-          mapRows((rows) => rows.map((row) => ({ ...row, units: row.units * 400 }))),
+          mapRows((rows) => rows.map((row) => ({ ...row, units: scaleUnits(row) }))),
         )
       : sampleApi,
     [SECOND_VENDOR_NUMBER]: createVendor(

@@ -70,7 +70,7 @@ test('live figures', async ({ app, capture, pressDev }) => {
   await capture('stats-no-key');
 });
 
-test('loading, empty and unpublished', async ({ app, capture, pressDev }) => {
+test('loading, empty and unpublished', async ({ app, capture, pressDev, scrollDown }) => {
   await app.launch({ now: new Date('2027-01-11T10:00:00Z'), failure: 'timeout' });
   await pressDev('Connect test key');
   await expect(app.page.getByLabel('Loading figures')).toBeVisible();
@@ -81,6 +81,9 @@ test('loading, empty and unpublished', async ({ app, capture, pressDev }) => {
   await app.restart({ isOffline: false, failure: 'noSales' });
   await app.waitUntilSynced();
   await capture('stats-no-sales');
+  await app.getCard('Proceeds').click();
+  await scrollDown();
+  await capture('detail-no-sales');
 });
 
 test('long names and large figures', async ({ app, capture, scrollDown }) => {
@@ -107,6 +110,11 @@ test('long names and large figures', async ({ app, capture, scrollDown }) => {
   await app.press('Back');
   await app.openTab('Widgets');
   await capture('extreme-widgets');
+  await app.openTab('Stats');
+  await app.press(/^Scope/);
+  await app.choose(/^Sourdough/);
+  await app.choose('7 days');
+  await capture('extreme-negative');
 });
 
 test('largest text', async ({ app, capture, scrollDown }) => {

@@ -10,6 +10,7 @@ import { DateAxis, ValueAxis } from './ChartAxes';
 import { TEXT_STYLES } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { AppText } from '../common/AppText';
 
 const TOP_INSET = 10;
 const DATE_AXIS_HEIGHT = 24;
@@ -105,6 +106,15 @@ export function SeriesChart({
               />
             )}
           </Svg>
+          {!points.some((point) => point.value) && (
+            <View style={[styles.emptyPlot, { width, height: bottomY }]}>
+              <AppText variant="caption" color="secondaryText" maxScale={1.4}>
+                {points.every((point) => point.value === null)
+                  ? 'No days loaded yet'
+                  : 'None in this period'}
+              </AppText>
+            </View>
+          )}
           <ValueAxis ticks={ticks} />
           <DateAxis points={points} bucketUnit={bucketUnit} width={width} />
         </View>
@@ -116,4 +126,5 @@ export function SeriesChart({
 
 const styles = StyleSheet.create({
   chart: { flexGrow: 1 },
+  emptyPlot: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
 });

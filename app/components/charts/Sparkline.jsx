@@ -16,7 +16,8 @@ export function Sparkline({ values }) {
   const [{ width }, onLayout] = useLayoutSize();
   const getX = scaleLinear([0, values.length - 1], [INSET, width - INSET]);
   // Stubs sit at zero, so a series with gaps is drawn from zero too.
-  const getY = scaleLinear(extent(values.map((value) => value ?? 0)), [HEIGHT - 2 * INSET, INSET]);
+  const [low, high] = extent(values.map((value) => value ?? 0));
+  const getY = scaleLinear([low, high === 0 && low === 0 ? 1 : high], [HEIGHT - 2 * INSET, INSET]);
   const points = values.map((value, index) => ({
     x: getX(index),
     y: value === null ? null : getY(value),

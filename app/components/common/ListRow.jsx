@@ -7,7 +7,7 @@ import { useTheme } from '../../context/ThemeContext';
 
 /**
  * A row of a ListCard. With `onPress` it is a button with a chevron; with `isSelected` defined too,
- * it is a choice with a check mark.
+ * it is a choice with a check mark. With large text, the `leading` icon gives its space to the text.
  */
 export function ListRow({
   leading,
@@ -16,18 +16,18 @@ export function ListRow({
   subtitle,
   subtitleColor = 'secondaryText',
   value,
+  isValueBold = false,
   trailing,
   isSelected,
   hasChevron = true,
   onPress,
 }) {
-  const { isNarrow } = useTheme();
+  const { isNarrow, isLargeText } = useTheme();
   const isChoice = isSelected !== undefined;
-  const isValueBelow = isNarrow && Boolean(leading);
+  const isValueBelow = isLargeText || (isNarrow && Boolean(leading));
   const valueText = value && (
     <AppText
-      variant="secondary"
-      color="secondaryText"
+      {...(isValueBold ? { weight: 'semiBold' } : { variant: 'secondary', color: 'secondaryText' })}
       numberOfLines={2}
       style={!isValueBelow && styles.value}
     >
@@ -36,7 +36,7 @@ export function ListRow({
   );
   const content = (
     <>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.texts}>
         <AppText weight="medium" color={titleColor}>
           {title}
@@ -54,7 +54,13 @@ export function ListRow({
       {onPress && hasChevron && !isChoice && <Icon name="chevron-right" />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  // VoiceOver reads a row as one item, unless it may hold a control.
+  if (!onPress)
+    return (
+      <View accessible={!trailing} style={styles.row}>
+        {content}
+      </View>
+    );
   return (
     <Touchable
       label={[title, subtitle, value].filter(Boolean).join(', ')}

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 import { SIZES } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
 
 /**
  * The centred title of a pushed screen, with Back, or Close if `isModal`. With a `{ text, label,
@@ -13,6 +14,8 @@ import { SIZES } from '../../constants/theme';
  */
 export function StackHeader({ title, subtitle, isModal = false, trailing, onBack }) {
   const navigation = useNavigation();
+  // Equal sides centre the title. With large text it needs whatever the buttons leave instead.
+  const sideStyle = [styles.side, !useTheme().isLargeText && styles.equalSide];
   const titleText = (
     <AppText
       role="heading"
@@ -27,7 +30,7 @@ export function StackHeader({ title, subtitle, isModal = false, trailing, onBack
   );
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           label={isModal ? 'Close' : 'Back'}
           icon={isModal ? 'x' : 'arrow-left'}
@@ -58,14 +61,15 @@ export function StackHeader({ title, subtitle, isModal = false, trailing, onBack
       ) : (
         titleText
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: SIZES.touchTarget },
+  side: { flexGrow: 1, minWidth: SIZES.touchTarget },
+  equalSide: { flexBasis: 0 },
   title: { flexShrink: 1 },
   menu: { flexShrink: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
   subtitle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },

@@ -35,18 +35,19 @@ function RowIcon({ dimension, item }) {
 
 /** One item of a breakdown, with its value and its share of the total. */
 export function RankedRow({ dimension, item, valueText, onPress }) {
-  const { isLargeText } = useTheme();
+  const { isLargeText, isNarrow } = useTheme();
+  const isStacked = isLargeText || valueText.length > (isNarrow ? 10 : 16);
   const shareText = item.share === null ? 'Refunds' : formatPercent(item.share);
   const label = [item.name, item.detail, valueText, shareText].filter(Boolean).join(', ');
   const content = (
     <>
-      <RowIcon dimension={dimension} item={item} />
+      {!isLargeText && <RowIcon dimension={dimension} item={item} />}
       <View style={styles.body}>
-        <View style={!isLargeText && styles.line}>
+        <View style={!isStacked && styles.line}>
           <AppText
             weight="medium"
             numberOfLines={isLargeText ? 3 : 2}
-            style={!isLargeText && styles.flexible}
+            style={!isStacked && styles.flexible}
           >
             {item.name}
           </AppText>

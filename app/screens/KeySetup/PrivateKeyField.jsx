@@ -78,22 +78,22 @@ export function PrivateKeyField({ error }) {
 
   return (
     <View style={styles.field}>
-      <TextField
-        label="Private key"
-        placeholder="Paste the key’s text, or choose its file below"
-        multiline
-        keyboardType="ascii-capable"
-        error={error}
-        value={values.privateKeyPem}
-        onChangeText={(text) => setFieldValue('privateKeyPem', text)}
-        onBlur={() => values.privateKeyPem !== '' && setFieldTouched('privateKeyPem')}
-      />
       <Button
         label="Choose .p8 file"
         icon="folder"
         variant="secondary"
         isCompact
         onPress={chooseFile}
+      />
+      <TextField
+        label="Private key"
+        placeholder="Or paste the key’s text here"
+        multiline
+        keyboardType="ascii-capable"
+        error={error}
+        value={values.privateKeyPem}
+        onChangeText={(text) => setFieldValue('privateKeyPem', text)}
+        onBlur={() => values.privateKeyPem !== '' && setFieldTouched('privateKeyPem')}
       />
     </View>
   );

@@ -87,7 +87,8 @@ export function KeySetupScreen() {
 
   return (
     <FormikProvider value={formik}>
-      <Screen header={header} footer={footer}>
+      {/* The key scrolls each step back to its top. */}
+      <Screen key={`${entry}-${stepIndex}`} header={header} footer={footer}>
         <SegmentedControl
           label="Entry method"
           labels={ENTRY_LABELS}

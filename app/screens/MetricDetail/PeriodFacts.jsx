@@ -1,4 +1,3 @@
-import { AppText } from '../../components/common/AppText';
 import { ListCard } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { createValueFormatter } from '../../domain/figureText';
@@ -40,7 +39,8 @@ export function PeriodFacts({ metric, figures }) {
           key={title}
           title={title}
           subtitle={note}
-          trailing={<AppText weight="semiBold">{formatValue(value, 'exact')}</AppText>}
+          value={formatValue(value, 'exact')}
+          isValueBold
         />
       ))}
     </ListCard>

@@ -1,24 +1,32 @@
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { METRIC_ICONS } from '../../constants/metricIcons';
+import { useServices } from '../../context/ServicesContext';
 import { UNAVAILABLE_TEXT } from '../../domain/metrics';
+
+const APP_STORE_CONNECT_URL = 'https://appstoreconnect.apple.com';
 
 const EXPLANATIONS = {
   activeDevices:
-    'Apple’s sales reports don’t say how many devices use an app. That figure is in App Analytics, which the Sales role can’t request. You can see it in App Store Connect.',
+    'Takings reads Apple’s sales reports, and they don’t say how many devices use an app. That figure is under Analytics in App Store Connect.',
   rating:
-    'Apple’s sales reports hold no ratings. Fetching them would mean contacting another service for each country, which Takings doesn’t do. You can see them in App Store Connect.',
+    'Takings reads Apple’s sales reports, and they hold no ratings. Yours are under Ratings and Reviews in App Store Connect.',
 };
 
-/** Says why a live account lacks `metric`. */
+/** Says why a live account lacks `metric`, and where to find it. */
 export function SampleMetricNote({ metric }) {
+  const { links } = useServices();
   return (
     <Card>
-      <EmptyState
-        icon={METRIC_ICONS[metric]}
-        title={UNAVAILABLE_TEXT}
-        text={EXPLANATIONS[metric]}
-      />
+      <EmptyState icon={METRIC_ICONS[metric]} title={UNAVAILABLE_TEXT} text={EXPLANATIONS[metric]}>
+        <Button
+          label="Open App Store Connect"
+          variant="secondary"
+          isCompact
+          onPress={() => links.openUrl(APP_STORE_CONNECT_URL)}
+        />
+      </EmptyState>
     </Card>
   );
 }

@@ -11,14 +11,14 @@ import { enterDemoMode } from '../../store/accountThunks';
 
 export function OnboardingScreen({ navigation }) {
   const dispatch = useDispatch();
-  const { isNarrow } = useTheme();
+  const { isNarrow, isLargeText } = useTheme();
   return (
     <Screen>
       <FadeIn style={styles.content}>
         <Hero />
         <View style={styles.texts}>
           <AppText role="heading" variant={isNarrow ? 'title' : 'display'} isCentered>
-            Know what your{'\n'}apps earned
+            Know what your{isLargeText ? ' ' : '\n'}apps earned
           </AppText>
           <AppText variant={isNarrow ? 'secondary' : 'lead'} color="secondaryText" isCentered>
             Downloads and proceeds on your Home and Lock Screen. No server, no tracking: your key
