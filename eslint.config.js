@@ -50,7 +50,7 @@ module.exports = defineConfig([
         'error',
         {
           'newlines-between': 'always',
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'parent', ['sibling', 'index']],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

@@ -6,10 +6,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '../app/App';
-import { DevPanel } from './panel/DevPanel';
-import { standIns } from './standIns';
 import { createServices } from '../app/services/createServices';
 import { deviceServices } from '../app/services/device';
+
+import { DevPanel } from './panel/DevPanel';
+import { standIns } from './standIns';
 
 const services = createServices({ ...deviceServices, ...standIns });
 

@@ -1,12 +1,13 @@
 import { Platform, useWindowDimensions } from 'react-native';
 
+import { getReportCalendar } from '../app/domain/reportCalendar';
+import { links } from '../app/services/device/links';
+
 import { createFakeAppStoreConnect } from './appStoreConnect/createFakeAppStoreConnect';
 import { createSampleVendors } from './appStoreConnect/createSampleVendors';
 import { browserStandIns } from './browserStandIns';
 import { createEmitter } from './createEmitter';
 import { getDevState, setDevState, subscribeToDevState, useDevState } from './devState';
-import { getReportCalendar } from '../app/domain/reportCalendar';
-import { links } from '../app/services/device/links';
 
 export const widgetTaps = createEmitter();
 export const reminderTaps = createEmitter();

@@ -1,12 +1,13 @@
 import { Decimal } from 'decimal.js';
 
-import { expect, test } from './fixtures';
-import { createMonthlyFile, listSampleRows } from './reportFiles';
 import { getDayRange, listDates } from '../app/domain/dates';
 import rateTables from '../assets/rates/usd.json';
 import { formatAppleReport } from '../dev/appStoreConnect/formatAppleReport';
 import { TEST_CREDENTIAL } from '../dev/appStoreConnect/testKey';
 import { createRow } from '../test/support/reportData';
+
+import { expect, test } from './fixtures';
+import { createMonthlyFile, listSampleRows } from './reportFiles';
 
 const LAST_30_DAYS = { startDate: '2026-12-12', endDate: '2027-01-10' };
 

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
+import { listDates } from '../app/domain/dates';
+
 import { expect, test } from './fixtures';
 import { createDailyFile, createMonthlyFile, SUBSCRIBER_FILE } from './reportFiles';
-import { listDates } from '../app/domain/dates';
 
 test.beforeEach(async ({ app }) => {
   await app.launch();

@@ -1,5 +1,6 @@
-import { expect, test } from './fixtures';
 import { SECOND_VENDOR_NUMBER, TEST_CREDENTIAL } from '../dev/appStoreConnect/testKey';
+
+import { expect, test } from './fixtures';
 
 const KEY_FILE = {
   name: `AuthKey_${TEST_CREDENTIAL.keyId}.p8`,

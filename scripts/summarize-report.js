@@ -2,9 +2,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { summarizeReports } from './summarizeReports';
 import { decodeReport } from '../app/domain/reports/decodeReport';
 import { parseSalesReport } from '../app/domain/reports/parseSalesReport';
+
+import { summarizeReports } from './summarizeReports';
 
 async function printSummary(filePath) {
   if (!filePath) throw new Error('Usage: npm run -s summarize-report -- FILE');

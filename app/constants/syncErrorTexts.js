@@ -1,5 +1,5 @@
 /** What the user reads for each kind of failed request. `isKeyProblem` offers to replace the key. */
-export const SYNC_ERROR_TEXTS = {
+const SYNC_ERROR_TEXTS = {
   unauthorized: {
     title: 'Key rejected, check IDs',
     advice:

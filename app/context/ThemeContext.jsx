@@ -1,8 +1,9 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
-import { useServices } from './ServicesContext';
 import { COLORS, LARGE_TEXT_SCALE, SIZES, SPACING } from '../constants/theme';
+
+import { useServices } from './ServicesContext';
 
 const ThemeContext = createContext(null);
 

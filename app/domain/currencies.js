@@ -1,4 +1,4 @@
-/** Every currency that Apple's reports use. BGN and HRK are retired and occur in old reports. */
+/** Every currency that Apple's reports use.  */
 export const CURRENCY_NAMES = {
   AED: 'UAE Dirham',
   AUD: 'Australian Dollar',
@@ -48,6 +48,9 @@ export const CURRENCY_NAMES = {
 };
 
 export const CURRENCY_CODES = Object.keys(CURRENCY_NAMES);
+
+/** These occur in old reports, and are not offered as a display currency. */
+export const RETIRED_CODES = ['BGN', 'HRK'];
 
 /** Returns `deviceCurrency` if the bundled rates cover it, else USD. */
 export function getDefaultCurrency(deviceCurrency) {

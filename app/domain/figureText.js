@@ -1,7 +1,8 @@
 // The words that go with a figure, shared by Stats, the metric detail and widgets.
+import { formatCount, formatPercent, formatValue } from '../utils/formatNumbers';
+
 import { METRICS, UNAVAILABLE_TEXT } from './metrics';
 import { PERIODS } from './periods';
-import { formatCount, formatPercent, formatValue } from '../utils/formatNumbers';
 
 const MIN_VISIBLE_CHANGE = 0.0005;
 
@@ -20,7 +21,8 @@ export function describeChange(metric, { value, previousValue, change }) {
     : change;
   const magnitude = Math.abs(difference);
   const text = isRating ? formatValue(magnitude, { unit: 'rating' }) : formatPercent(magnitude);
-  if (magnitude < MIN_VISIBLE_CHANGE) return { direction: 'flat', text, spokenText: 'unchanged' };
+  if (magnitude < MIN_VISIBLE_CHANGE)
+    return { direction: 'flat', text: 'No change', spokenText: 'no change' };
   const direction = difference > 0 ? 'up' : 'down';
   return { direction, text, spokenText: `${direction} ${text}` };
 }
@@ -36,7 +38,7 @@ export function describeComparison(metric, figures) {
   const { isAvailable, previousValue, noChangeReason } = figures.metrics[metric];
   if (!isAvailable) return UNAVAILABLE_TEXT;
   if (figures.isPartial) return describeLoadedDays(figures);
-  if (noChangeReason === 'lifetime') return 'Lifetime has no previous period';
+  if (noChangeReason === 'lifetime') return 'All time, so there is no previous period';
 
   if (noChangeReason === 'previousPartial') return 'No comparison: earlier days are missing';
   const preposition = figures.period === 'yesterday' ? 'on' : 'in';

@@ -65,10 +65,11 @@ function findBestDay(reports, getValue) {
   return { date: fromEpochDay(best.firstDay), value: getValue(best) };
 }
 
-function buildSalesFigure(metric, inputs) {
-  const { selections, buildAllSeries, totals, secondaryTotals, unconvertedAmounts } = inputs;
+function buildSalesFigure(metric, { selections, buildAllSeries, totals, unconvertedAmounts }) {
   const { current } = selections;
-  const getValue = (report) => totals.get(report.id)?.[metric] ?? 0;
+  const createGetter = (field) => (report) => totals.get(report.id)?.[field] ?? 0;
+  const sumField = (field) => fsum(current.reports, createGetter(field));
+  const getValue = createGetter(metric);
   const comparison = compareWithPrevious(selections, ({ reports }) => fsum(reports, getValue));
   return {
     isAvailable: true,
@@ -76,11 +77,11 @@ function buildSalesFigure(metric, inputs) {
     ...buildAllSeries(getValue),
     dailyAverage: comparison.value === null ? null : comparison.value / current.loadedDayCount,
     bestDay: findBestDay(current.reports, getValue),
-    refunds: secondaryTotals[REFUND_FIELDS[metric]],
+    refunds: sumField(REFUND_FIELDS[metric]),
     unconvertedAmounts: unconvertedAmounts.filter((amount) => amount.metric === metric),
     ...(metric === 'downloads' && {
-      updates: secondaryTotals.updates,
-      redownloads: secondaryTotals.redownloads,
+      updates: sumField('updates'),
+      redownloads: sumField('redownloads'),
     }),
   };
 }
@@ -102,7 +103,6 @@ function buildSampleFigure(metric, { selections, buildAllSeries, getSampleValue 
 /**
  * @param sources.selections The result of `selectFigureReports`.
  * @param sources.totals Map from report id to its totals for the scope, in the display currency.
- * @param sources.secondaryTotals The current period's refunds, updates and re-downloads.
  * @param sources.unconvertedAmounts `{ metric, currency, amount }` for each currency that has no rate.
  * @param sources.getSampleValue `(metric, epochDay) => number` in demo mode, else null.
  */

@@ -1,5 +1,15 @@
 // Chart series. A point is one bar: a day, a week, a calendar month or a calendar year.
-import { countSpanDays, fromEpochDay, fromSpan, getYear, toEpochDay } from './dates';
+import { extent } from 'd3-array';
+
+import {
+  countSpanDays,
+  fromEpochDay,
+  fromSpan,
+  getMonthRange,
+  getYear,
+  getYearRange,
+  toSpan,
+} from './dates';
 import { METRICS } from './metrics';
 import { isYearlyReport } from './selectReports';
 
@@ -9,11 +19,14 @@ const MAX_DAYS_FOR_DAILY_BARS = 62;
 const MAX_DAYS_FOR_WEEKLY_BARS = 26 * 7 + 7;
 const MAX_DAYS_FOR_MONTHLY_BARS = 4 * 366;
 
-const GET_BUCKET_START = {
-  day: (lastDay) => lastDay,
-  week: (lastDay) => lastDay - 6,
-  month: (lastDay) => toEpochDay(`${fromEpochDay(lastDay).slice(0, 7)}-01`),
-  year: (lastDay) => toEpochDay(`${getYear(fromEpochDay(lastDay))}-01-01`),
+const MIN_AVERAGE_SPREAD = 0.1;
+
+// The whole day, week, month or year whose last day inside the range is `lastDay`.
+const GET_WHOLE_SPAN = {
+  day: (lastDay) => ({ firstDay: lastDay, lastDay }),
+  week: (lastDay) => ({ firstDay: lastDay - 6, lastDay }),
+  month: (lastDay) => toSpan(getMonthRange(fromEpochDay(lastDay))),
+  year: (lastDay) => toSpan(getYearRange(getYear(fromEpochDay(lastDay)))),
 };
 
 function getBucketUnit({ dayCount, reports }) {
@@ -27,11 +40,9 @@ export function splitIntoBuckets(selection) {
   const unit = getBucketUnit(selection);
   const buckets = [];
   for (let lastDay = selection.span.lastDay; lastDay >= selection.span.firstDay;) {
-    const span = {
-      firstDay: Math.max(GET_BUCKET_START[unit](lastDay), selection.span.firstDay),
-      lastDay,
-    };
-    buckets.push({ span, dateRange: fromSpan(span) });
+    const wholeSpan = GET_WHOLE_SPAN[unit](lastDay);
+    const span = { firstDay: Math.max(wholeSpan.firstDay, selection.span.firstDay), lastDay };
+    buckets.push({ span, dateRange: fromSpan(span), wholeDayCount: countSpanDays(wholeSpan) });
     lastDay = span.firstDay - 1;
   }
   return { unit, buckets: buckets.reverse() };
@@ -39,12 +50,13 @@ export function splitIntoBuckets(selection) {
 
 /**
  * Distributes each report's value over `buckets`. A report that crosses a bucket boundary is
- * spread evenly by day, and its points are `isSpread`. A point with no loaded day has a null value.
+ * spread evenly by day, and its points are `isSpread`. A point that lacks days of its week, month
+ * or year is `isIncomplete`, and one with no loaded day has a null value.
  */
 export function buildSeries(buckets, reports, getValue) {
   let firstIndex = 0;
-  return buckets.map(({ span, dateRange }) => {
-    const point = { ...dateRange, value: null, loadedDayCount: 0, isSpread: false };
+  return buckets.map(({ span, dateRange: { startDate, endDate }, wholeDayCount }) => {
+    const point = { startDate, endDate, value: null, loadedDayCount: 0, isSpread: false };
     while (reports[firstIndex]?.lastDay < span.firstDay) firstIndex += 1;
     for (let index = firstIndex; reports[index]?.firstDay <= span.lastDay; index += 1) {
       const report = reports[index];
@@ -55,6 +67,7 @@ export function buildSeries(buckets, reports, getValue) {
       point.loadedDayCount += sharedDayCount;
       point.isSpread ||= fraction < 1;
     }
+    point.isIncomplete = point.loadedDayCount < wholeDayCount;
     return point;
   });
 }
@@ -92,4 +105,14 @@ export function getChartPoints(figure, seriesKind) {
 /** Running totals and averages are lines. A line needs two points, so a single one is a bar. */
 export function isLineChart({ points, seriesKind, isAverage }) {
   return (isAverage || seriesKind === 'accumulative') && points.length > 1;
+}
+
+/**
+ * Returns the `[low, high]` to plot averages in. They vary little, so it does not start at zero,
+ * but it is wide enough that a tiny change does not fill the chart.
+ */
+export function getAverageExtent(values) {
+  const [low = 0, high = 0] = extent(values);
+  const padding = Math.max(0, high * MIN_AVERAGE_SPREAD - (high - low)) / 2;
+  return [low - padding, high + padding];
 }

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
-import { useOnForeground } from './useOnForeground';
 import { useServices } from '../context/ServicesContext';
 import { getReportCalendar } from '../domain/reportCalendar';
 import { invalidateReports } from '../store/reportsApi';
 import { mergeSession } from '../store/sessionSlice';
 import { requestRefresh, refreshIfStale } from '../store/syncThunks';
+
+import { useOnForeground } from './useOnForeground';
 
 const CALENDAR_CHECK_INTERVAL_MS = 30_000;
 

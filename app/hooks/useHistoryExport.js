@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { useCancellableTask } from './useCancellableTask';
 import { shareHistory } from '../store/importThunks';
 import { AbortError } from '../utils/async';
+
+import { useCancellableTask } from './useCancellableTask';
 
 /** Exports the live history. `errorText` says why the last export produced no file. */
 export function useHistoryExport() {

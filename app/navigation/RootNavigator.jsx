@@ -2,7 +2,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
 
-import { TabNavigator } from './TabNavigator';
 import { SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { AppPickerScreen } from '../screens/AppPicker';
@@ -12,6 +11,8 @@ import { KeySetupScreen } from '../screens/KeySetup';
 import { MetricDetailScreen } from '../screens/MetricDetail';
 import { OnboardingScreen } from '../screens/Onboarding';
 import { WidgetEditorScreen } from '../screens/WidgetEditor';
+
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
 

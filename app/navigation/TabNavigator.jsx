@@ -1,13 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { TabBar } from './TabBar';
-import { useExternalLaunches } from './useExternalLaunches';
 import { useTheme } from '../context/ThemeContext';
 import { useAutomaticRefresh } from '../hooks/useAutomaticRefresh';
 import { ImportScreen } from '../screens/Import';
 import { SettingsScreen } from '../screens/Settings';
 import { StatsScreen } from '../screens/Stats';
 import { WidgetsScreen } from '../screens/Widgets';
+
+import { TabBar } from './TabBar';
+import { useExternalLaunches } from './useExternalLaunches';
 
 const Tabs = createBottomTabNavigator();
 

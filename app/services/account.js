@@ -1,6 +1,7 @@
 // Changes of key and mode. Each one first stops any sync, so that the sync writes nothing more.
 import { hashVendorNumber } from '../domain/credential';
 import { ACCOUNT_SCOPE } from '../domain/scopes';
+
 import { NewerSchemaError } from './database/openDatabase';
 import { getProperties, saveProperties } from './database/properties';
 import { loadSettings, saveSettings } from './settings';

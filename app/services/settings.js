@@ -1,4 +1,5 @@
 import { parseSettings } from '../domain/settings';
+
 import { getProperties, saveProperties } from './database/properties';
 
 export async function loadSettings({ storage, locale }) {

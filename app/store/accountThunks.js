@@ -1,13 +1,15 @@
-import { reportsApi } from './reportsApi';
-import { mergeSession, showErrorToast } from './sessionSlice';
-import { mergeSettings } from './settingsSlice';
-import { endSync } from './syncSlice';
-import { requestRefresh, refreshIfStale } from './syncThunks';
-import { setWidgetConfigs } from './widgetConfigsSlice';
 import { connectAccount, disconnectAccount, openAccount, switchMode } from '../services/account';
 import { NewerSchemaError } from '../services/database/openDatabase';
 import { listWidgetConfigs } from '../services/database/widgetConfigs';
 import { loadSettings } from '../services/settings';
+
+import { reportsApi } from './reportsApi';
+import { mergeSession, showErrorToast } from './sessionSlice';
+import { mergeSettings } from './settingsSlice';
+import { updateReminder } from './settingsThunks';
+import { endSync } from './syncSlice';
+import { requestRefresh, refreshIfStale } from './syncThunks';
+import { setWidgetConfigs } from './widgetConfigsSlice';
 
 export const startApp = () => async (dispatch, getState, services) => {
   try {
@@ -15,6 +17,9 @@ export const startApp = () => async (dispatch, getState, services) => {
     dispatch(setWidgetConfigs(await services.storage.read('settings', listWidgetConfigs)));
     dispatch(mergeSettings(settings));
     dispatch(mergeSession({ status: 'ready', hasCredential }));
+    // A restored backup has the setting, but not the scheduled notification.
+    if (settings.isReminderOn && (await services.reminders.hasPermission()))
+      await dispatch(updateReminder({}));
   } catch (error) {
     dispatch(
       mergeSession({ status: error instanceof NewerSchemaError ? 'newerSchema' : 'failed' }),

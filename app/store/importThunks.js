@@ -1,9 +1,10 @@
 // Each takes `{ signal, onProgress }` and works on the current mode's database.
-import { invalidateReports } from './reportsApi';
 import { getReportCalendar } from '../domain/reportCalendar';
 import { exportHistory } from '../services/import/exportHistory';
 import { importFiles, previewFiles } from '../services/import/importFiles';
 import { publishSnapshots } from '../services/widgets/publishSnapshots';
+
+import { invalidateReports } from './reportsApi';
 
 export const previewImport =
   (files, options) =>

@@ -1,10 +1,11 @@
-import { showErrorToast } from './sessionSlice';
-import { mergeSettings } from './settingsSlice';
 import { parseStatsUrl } from '../domain/links';
 import { getScopeName } from '../domain/scopes';
 import { listApps } from '../services/database/apps';
 import { saveSettings } from '../services/settings';
 import { publishSnapshots } from '../services/widgets/publishSnapshots';
+
+import { showErrorToast } from './sessionSlice';
+import { mergeSettings } from './settingsSlice';
 
 const SAVE_FAILURE_TEXT = 'That setting couldn’t be saved. Try again.';
 

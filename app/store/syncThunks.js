@@ -1,10 +1,11 @@
-import { invalidateReports } from './reportsApi';
-import { endSync, setSyncPause, setSyncProgress, startSync } from './syncSlice';
 import { summarizeSyncError } from '../constants/syncErrorTexts';
 import { isSyncStale } from '../domain/isSyncStale';
 import { getProperties } from '../services/database/properties';
 import { refreshReports } from '../services/sync/refreshReports';
 import { throttle } from '../utils/throttle';
+
+import { invalidateReports } from './reportsApi';
+import { endSync, setSyncPause, setSyncProgress, startSync } from './syncSlice';
 
 // Figures fill in during a sync, but not once for each report.
 const RELOAD_INTERVAL_MS = 1000;

@@ -1,5 +1,3 @@
-import { showErrorToast } from './sessionSlice';
-import { setWidgetConfigs } from './widgetConfigsSlice';
 import { widgetConfigSchema } from '../domain/widgets/widgetConfig';
 import {
   deleteWidgetConfig,
@@ -7,6 +5,9 @@ import {
   upsertWidgetConfig,
 } from '../services/database/widgetConfigs';
 import { publishSnapshots } from '../services/widgets/publishSnapshots';
+
+import { showErrorToast } from './sessionSlice';
+import { setWidgetConfigs } from './widgetConfigsSlice';
 
 /** Runs `write(connection, services)`, then rebuilds the snapshots. Resolves to whether it worked. */
 const changeConfigs = (write) => async (dispatch, getState, services) => {

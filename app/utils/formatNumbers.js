@@ -4,7 +4,7 @@ export const NO_VALUE_TEXT = '–';
 
 const WHOLE_AMOUNT_THRESHOLD = 100;
 // The magnitude from which each precision abbreviates.
-const COMPACT_THRESHOLDS = { axis: 0, compact: 10_000, row: 10_000_000 };
+const COMPACT_THRESHOLDS = { axis: 0, compact: 10_000, whole: 10_000_000 };
 // Fewer digits than a double holds, so that conversion error cannot tip a half to either side.
 const SIGNIFICANT_DIGITS = 13;
 
@@ -38,12 +38,12 @@ function getDigitOptions(value, isMoney, precision) {
   if (!isMoney) return getFractionOptions(magnitude < 10 ? 1 : 0);
   if (precision === 'exact') return {};
   const hasCents = magnitude < WHOLE_AMOUNT_THRESHOLD && Math.round(magnitude * 100) % 100 !== 0;
-  return hasCents && precision !== 'tiny' ? {} : getFractionOptions(0);
+  return hasCents && precision !== 'tiny' && precision !== 'whole' ? {} : getFractionOptions(0);
 }
 
 /**
  * Formats a metric's value. `unit` is 'money', 'count' or 'rating'. `precision` is 'exact'
- * ($16,420.50), 'standard' ($16,421), 'row' ($16.4M from ten million), 'compact' ($16.4K), 'tiny'
+ * ($16,420.50), 'standard' ($16,421), 'whole' (never cents; $16.4M), 'compact' ($16.4K), 'tiny'
  * ($16K) or 'axis' ($2.5K).
  */
 export function formatValue(value, { unit, currency, precision = 'standard' }) {

@@ -1,11 +1,12 @@
 import { gzip } from 'pako';
 
-import { ERRORS } from './errors';
-import { formatAppleReport, mergeRows } from './formatAppleReport';
-import { isValidToken } from './isValidToken';
 import { addDays, getDayRange, getYearRange } from '../../app/domain/dates';
 import { getReportCalendar, listRetainedYears } from '../../app/domain/reportCalendar';
 import { sleep } from '../../app/utils/async';
+
+import { ERRORS } from './errors';
+import { formatAppleReport, mergeRows } from './formatAppleReport';
+import { isValidToken } from './isValidToken';
 
 const ORIGIN = 'https://api.appstoreconnect.apple.com';
 const APP_PAGE_SIZE = 3;

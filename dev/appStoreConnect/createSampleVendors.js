@@ -1,6 +1,7 @@
-import { SECOND_VENDOR_NUMBER, TEST_CREDENTIAL } from './testKey';
 import { getYearRange, listDates } from '../../app/domain/dates';
 import { createSampleSalesApi } from '../../app/services/demo/createSampleSalesApi';
+
+import { SECOND_VENDOR_NUMBER, TEST_CREDENTIAL } from './testKey';
 
 const LONG_APP_NAME = 'Pocket Tides – Tide Charts, Moon Phases & Marine Forecast Pro';
 

@@ -8,6 +8,7 @@ import { runBackgroundRefresh } from '../../app/services/sync/runBackgroundRefre
 import { TEST_CREDENTIAL } from '../appStoreConnect/testKey';
 import { setDevState, useDevState } from '../devState';
 import { reminderTaps } from '../standIns';
+
 import { fillKeySetupForm } from './fillKeySetupForm';
 import { saveNextWidgetSet } from './saveNextWidgetSet';
 import { SimulatedScreens } from './SimulatedScreens';

@@ -1,5 +1,6 @@
 import { listDates } from '../../app/domain/dates';
 import { createDailyFile, createMonthlyFile, SUBSCRIBER_FILE } from '../reportFiles';
+
 import { expect, test } from './fixtures';
 
 test('import', async ({ app, capture }) => {

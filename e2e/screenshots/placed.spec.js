@@ -1,5 +1,6 @@
-import { expect, test } from './fixtures';
 import { WIDGET_PALETTES } from '../../app/constants/widgetPalettes';
+
+import { expect, test } from './fixtures';
 
 test('every family, style and state in each palette', async ({ app, capture, pressDev }) => {
   await app.page.setViewportSize({ width: 1500, height: 1150 });

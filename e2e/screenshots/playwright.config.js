@@ -15,8 +15,8 @@ export default {
   timeout: 300_000,
   projects: Object.entries(DEVICES).map(([width, { height, safeAreaInsets }]) => ({
     name: width,
-    // Placed widgets have the same size at every window width, so one width captures them.
-    testIgnore: width === '1194' ? [] : ['placed.spec.js'],
+    // These two set their own window size, so one project runs them.
+    testIgnore: width === '1194' ? [] : ['placed.spec.js', 'splitView.spec.js'],
     metadata: { safeAreaInsets },
     use: {
       viewport: { width: Number(width), height },

@@ -1,5 +1,6 @@
-import { expect, test } from './fixtures';
 import { SECOND_VENDOR_NUMBER, TEST_CREDENTIAL } from '../../dev/appStoreConnect/testKey';
+
+import { expect, test } from './fixtures';
 
 test('onboarding and key setup', async ({ app, capture, pressDev }) => {
   await app.launch({ latencyMs: 900 });

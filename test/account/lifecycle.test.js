@@ -128,6 +128,14 @@ describe('settings', () => {
     });
   });
 
+  test('a restored reminder is scheduled again at launch', async () => {
+    const { device, dispatch } = await launchSynced();
+    await dispatch(updateReminder({ isReminderOn: true }));
+    device.reminderTime = null;
+    await launchApp(device);
+    expect(device.reminderTime).toBe('09:00');
+  });
+
   test('a new reminder time reschedules the notification', async () => {
     const app = await launchSynced();
     await app.dispatch(updateReminder({ isReminderOn: true }));

@@ -1,3 +1,8 @@
+import { getMonthRange } from '../../app/domain/dates';
+import { parseSalesReport } from '../../app/domain/reports/parseSalesReport';
+import { formatAppleReport } from '../../dev/appStoreConnect/formatAppleReport';
+import { createDailyReport, createRow } from '../support/reportData';
+
 import {
   CLEAN_REPORT,
   CLEAN_TEXT,
@@ -8,10 +13,6 @@ import {
   respellDates,
   saveAsCsv,
 } from './reportText';
-import { getMonthRange } from '../../app/domain/dates';
-import { parseSalesReport } from '../../app/domain/reports/parseSalesReport';
-import { formatAppleReport } from '../../dev/appStoreConnect/formatAppleReport';
-import { createDailyReport, createRow } from '../support/reportData';
 
 const NUMBER_HEADERS = ['Units', 'Developer Proceeds', 'Customer Price'];
 const [HEADER_LINE, ...ROW_LINES] = CLEAN_TEXT.slice(0, -1).split('\n');

@@ -1,5 +1,6 @@
-import { CLEAN_TEXT, getTable, joinTable, mapColumns, respellDates, saveAsCsv } from './reportText';
 import { parseSalesReport } from '../../app/domain/reports/parseSalesReport';
+
+import { CLEAN_TEXT, getTable, joinTable, mapColumns, respellDates, saveAsCsv } from './reportText';
 
 /** Returns the clean text with one column's cell on line 3 replaced. */
 const replaceCell = (header, text) =>

@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState, Modal, RefreshControl } from 'react-native';
 
-import { advanceTime, findText, renderApp } from './renderApp';
 import * as figureText from '../../app/domain/figureText';
 import { TEST_CREDENTIAL } from '../../dev/appStoreConnect/testKey';
 import { createTestDevice } from '../support/createTestDevice';
 import { launchSynced } from '../support/launchApp';
 import { createPickedFile, NOW } from '../support/reportData';
+
+import { advanceTime, findText, renderApp } from './renderApp';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { createSqlJsSqlite } from './createSqlJsSqlite';
-import { createRow, FIXED_RATE_TABLES, listTestRows, TEST_APPS } from './reportData';
 import { createServices } from '../../app/services/createServices';
 import { createFakeAppStoreConnect } from '../../dev/appStoreConnect/createFakeAppStoreConnect';
 import { createVendor } from '../../dev/appStoreConnect/createSampleVendors';
 import { SECOND_VENDOR_NUMBER, TEST_CREDENTIAL } from '../../dev/appStoreConnect/testKey';
 import { createEmitter } from '../../dev/createEmitter';
+
+import { createSqlJsSqlite } from './createSqlJsSqlite';
+import { createRow, FIXED_RATE_TABLES, listTestRows, TEST_APPS } from './reportData';
 
 function createDeviceServices(device, fetch) {
   return {

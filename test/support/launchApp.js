@@ -1,5 +1,4 @@
 // Drives the app through its store, without rendering it.
-import { createTestDevice } from './createTestDevice';
 import { ACCOUNT_SCOPE } from '../../app/domain/scopes';
 import { saveReports } from '../../app/services/database/reports';
 import { loadBreakdown } from '../../app/services/figures/loadBreakdown';
@@ -9,6 +8,8 @@ import { createAppStore } from '../../app/store/createAppStore';
 import { confirmImport } from '../../app/store/importThunks';
 import { requestRefresh } from '../../app/store/syncThunks';
 import { TEST_CREDENTIAL } from '../../dev/appStoreConnect/testKey';
+
+import { createTestDevice } from './createTestDevice';
 
 const DEFAULT_QUERY = { scope: ACCOUNT_SCOPE, period: 'last30Days', currency: 'USD' };
 

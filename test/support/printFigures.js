@@ -1,6 +1,4 @@
 // Prints every period's figures at instants near daylight saving changes, month ends and 29 February.
-import { createSqlJsSqlite } from './createSqlJsSqlite';
-import { listTestRows } from './reportData';
 import { listDates } from '../../app/domain/dates';
 import { PERIOD_IDS } from '../../app/domain/periods';
 import { parseSalesReport } from '../../app/domain/reports/parseSalesReport';
@@ -10,6 +8,9 @@ import { loadFigures, loadHistory } from '../../app/services/figures/loadFigures
 import { bundledRatesSource } from '../../app/services/rates/bundledRatesSource';
 import { formatPeriodDates } from '../../app/utils/formatDates';
 import { formatAppleReport } from '../../dev/appStoreConnect/formatAppleReport';
+
+import { createSqlJsSqlite } from './createSqlJsSqlite';
+import { listTestRows } from './reportData';
 
 const INSTANTS = [
   '2027-03-14T10:30:00Z',

@@ -2,8 +2,9 @@ import '../../app/polyfills/intl';
 
 import { getRandomValues } from 'node:crypto';
 
-import { NOW } from './reportData';
 import { createCrypto } from '../../app/polyfills/createCrypto';
+
+import { NOW } from './reportData';
 
 // Tests sign tokens with the phone's polyfill, not with Node's Web Crypto.
 Object.defineProperty(globalThis, 'crypto', {

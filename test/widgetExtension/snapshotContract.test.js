@@ -1,10 +1,11 @@
-import { decodeAsSwift } from './decodeAsSwift';
-import { parseSwiftFiles, readSchema } from './swiftSources';
 import { createWidgetConfig, FAMILIES } from '../../app/domain/widgets/widgetConfig';
 import { enterDemoMode } from '../../app/store/accountThunks';
 import { saveWidget } from '../../app/store/widgetThunks';
 import { launchApp, launchConnected, launchSynced, launchWithReports } from '../support/launchApp';
 import { createDailyReport, YESTERDAY } from '../support/reportData';
+
+import { decodeAsSwift } from './decodeAsSwift';
+import { parseSwiftFiles, readSchema } from './swiftSources';
 
 const LAYOUTS = Object.entries(FAMILIES).flatMap(([family, { isLockScreen }]) => [
   { family, style: 'summary' },

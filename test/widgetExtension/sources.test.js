@@ -1,8 +1,9 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
 
-import { listNodeTexts, parseSwiftFiles, SWIFT_FILE_NAMES } from './swiftSources';
 import { FAMILIES } from '../../app/domain/widgets/widgetConfig';
 import { widgetStore } from '../../app/services/device/widgetStore';
+
+import { listNodeTexts, parseSwiftFiles, SWIFT_FILE_NAMES } from './swiftSources';
 
 jest.mock('@bacons/apple-targets');
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.config') }));

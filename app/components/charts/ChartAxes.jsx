@@ -1,9 +1,10 @@
 import { range } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 
-import { layOutBars } from './buildBarPath';
 import { formatAxisDate } from '../../utils/formatDates';
 import { AppText } from '../common/AppText';
+
+import { layOutBars } from './buildBarPath';
 
 const DATE_LABEL_WIDTH = 76;
 const MIN_DATE_LABEL_SPACING = 110;

@@ -3,34 +3,41 @@ import { scaleLinear } from 'd3-scale';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { TEXT_STYLES } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { getAverageExtent } from '../../domain/series';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { AppText } from '../common/AppText';
+
 import { AreaLine } from './AreaLine';
 import { Bars } from './Bars';
 import { layOutBars } from './buildBarPath';
 import { DateAxis, ValueAxis } from './ChartAxes';
-import { TEXT_STYLES } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { AppText } from '../common/AppText';
+import { listAxisTicks } from './listAxisTicks';
 
-const TOP_INSET = 10;
+const TOP_INSET = 14;
 const DATE_AXIS_HEIGHT = 24;
 const AXIS_CHARACTER_WIDTH = 7;
 const TICK_SPACING = 56;
+const MAX_INTERVAL_COUNT = 4;
 
 function getBarStyle(point, index, selectedIndex) {
   if (point.value === null) return 'missing';
-  if (index === selectedIndex) return 'solid';
-  if (point.isContext) return 'context';
-  return point.isSpread || selectedIndex !== null ? 'faint' : 'solid';
+  if (point.isContext && index !== selectedIndex) return 'context';
+  const isEstimate = point.isSpread || point.isIncomplete;
+  const isFaint = selectedIndex === null ? isEstimate : index !== selectedIndex;
+  if (point.value < 0) return isFaint ? 'faintNegative' : 'negative';
+  return isFaint ? 'faint' : 'solid';
 }
 
-function createValueScale(points, baseY, { isLine, isAverage }) {
-  const values = points.map((point) => point.value).filter((value) => value !== null);
-  const [low, high] = extent(isLine && isAverage && values.length > 0 ? values : [0, ...values]);
-  const tickCount = Math.max(3, Math.floor(baseY / TICK_SPACING));
-  const scale = scaleLinear([low, high === low ? low + 1 : high], [baseY, TOP_INSET]).nice();
-  const hasValues = values.some((value) => value !== 0);
-  return { scale, tickValues: hasValues ? scale.ticks(tickCount) : [0] };
+function createValueScale(points, bottomY, { isLine, isAverage }) {
+  const values = points.map((point) => point.value);
+  const tickValues = listAxisTicks(
+    isLine && isAverage ? getAverageExtent(values) : extent([0, ...values]),
+    Math.min(MAX_INTERVAL_COUNT, Math.max(2, Math.round(bottomY / TICK_SPACING))),
+  );
+  const high = tickValues.length > 1 ? tickValues.at(-1) : 1;
+  return { scale: scaleLinear([tickValues[0], high], [bottomY, TOP_INSET]), tickValues };
 }
 
 /**
@@ -64,6 +71,8 @@ export function SeriesChart({
   const paints = {
     solid: { fill: colors.accent },
     faint: { fill: colors.accent, opacity: 0.38 },
+    negative: { fill: colors.negative },
+    faintNegative: { fill: colors.negative, opacity: 0.38 },
     context: { fill: colors.mutedFill },
     missing: { fill: colors.mutedFill },
   };
@@ -111,7 +120,7 @@ export function SeriesChart({
               <AppText variant="caption" color="secondaryText" maxScale={1.4}>
                 {points.every((point) => point.value === null)
                   ? 'No days loaded yet'
-                  : 'None in this period'}
+                  : 'No sales in this period'}
               </AppText>
             </View>
           )}

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { AVATAR_COLORS, WHITE } from '../../constants/theme';
+
+import { AppText } from './AppText';
 
 const INITIAL_PATTERN = /[\p{L}\p{N}]/u;
 

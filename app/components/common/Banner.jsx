@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 import { RADII, SIZES, TONES } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 /** A tinted message with an optional `{ label, onPress }` action.  */
 export function Banner({ tone, icon, title, text, action }) {
@@ -17,7 +18,10 @@ export function Banner({ tone, icon, title, text, action }) {
     <Touchable
       label={action.label}
       onPress={action.onPress}
-      style={[styles.action, isActionBelow && styles.actionBelow]}
+      style={[
+        styles.action,
+        isActionBelow && (isLargeText ? styles.largeAction : styles.actionBelow),
+      ]}
     >
       <AppText variant="secondary" weight="semiBold" color={foreground}>
         {action.label}
@@ -26,9 +30,11 @@ export function Banner({ tone, icon, title, text, action }) {
   );
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={16} color={foreground} />
-      </View>
+      {!isLargeText && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={16} color={foreground} />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant="secondary" weight={text ? 'semiBold' : 'medium'} color={foreground}>
           {title}
@@ -57,5 +63,6 @@ const styles = StyleSheet.create({
   icon: { height: SIZES.touchTarget, justifyContent: 'center' },
   texts: { flex: 1, justifyContent: 'center', paddingVertical: 12 },
   action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
+  largeAction: { alignSelf: 'flex-start', marginTop: 4 },
   actionBelow: { alignSelf: 'flex-start', marginTop: -6, marginBottom: -12 },
 });

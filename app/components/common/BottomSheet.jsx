@@ -3,11 +3,12 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
+import { RADII, SPACING } from '../../constants/theme';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+
 import { AppText } from './AppText';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
-import { RADII, SPACING } from '../../constants/theme';
-import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 
 function OpenSheet({ title, onClose, children }) {
   const styles = useStyles();

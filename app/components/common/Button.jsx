@@ -1,10 +1,11 @@
 import { ActivityIndicator } from 'react-native';
 
+import { RADII, SIZES } from '../../constants/theme';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { RADII, SIZES } from '../../constants/theme';
-import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 
 const LABEL_COLORS = {
   primary: 'onAccent',

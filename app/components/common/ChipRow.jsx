@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 import { RADII, SIZES } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSelectionHaptic } from '../../hooks/useSelectionHaptic';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 /**
  * A scrolling single choice among `{ value, label }` options, which keeps the chosen one in view.

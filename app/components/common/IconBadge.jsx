@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
 import { TONES } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+
+import { Icon } from './Icon';
 
 export function IconBadge({ icon, tone = 'accent', size = 34, isRound = false }) {
   const { colors } = useTheme();

@@ -1,7 +1,8 @@
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 import { SIZES } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
+
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 /** `variant` is 'fill', 'primary' or 'plain'. */
 export function IconButton({ label, icon, variant = 'fill', onPress }) {

@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../context/ThemeContext';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { useTheme } from '../../context/ThemeContext';
+
+const FILE_NAME_PROPS = { numberOfLines: 1, ellipsizeMode: 'middle' };
 
 /**
  * A row of a ListCard. With `onPress` it is a button with a chevron; with `isSelected` defined too,
@@ -13,6 +16,7 @@ export function ListRow({
   leading,
   title,
   titleColor,
+  isFileName = false,
   subtitle,
   subtitleColor = 'secondaryText',
   value,
@@ -38,7 +42,11 @@ export function ListRow({
     <>
       {!isLargeText && leading}
       <View style={styles.texts}>
-        <AppText weight="medium" color={titleColor}>
+        <AppText
+          weight="medium"
+          color={titleColor}
+          {...(isFileName && !isLargeText && FILE_NAME_PROPS)}
+        >
           {title}
         </AppText>
         {subtitle ? (

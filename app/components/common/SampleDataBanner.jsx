@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Banner } from './Banner';
 import { enterLiveMode } from '../../store/accountThunks';
 import { selectHasCredential } from '../../store/sessionSlice';
 import { selectIsDemo } from '../../store/settingsSlice';
+
+import { Banner } from './Banner';
 
 export function SampleDataBanner() {
   const dispatch = useDispatch();

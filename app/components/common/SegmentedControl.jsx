@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 import { RADII, SHADOWS, SIZES } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useSelectionHaptic } from '../../hooks/useSelectionHaptic';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 /** A single choice. `labels` maps each value to its label; `disabledValue` cannot be chosen. */
 export function SegmentedControl({ label, labels, value, disabledValue, onChange }) {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { SIZES } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
-import { SIZES } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
 
 /**
  * The centred title of a pushed screen, with Back, or Close if `isModal`. With a `{ text, label,

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+
+import { AppText } from './AppText';
 
 /** A strip of `{ label, valueText }` figures. With large text they stack. */
 export function StatTiles({ tiles }) {

@@ -1,16 +1,18 @@
 import { View } from 'react-native';
 
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+
 import { AppText } from './AppText';
 import { ListCard } from './Card';
-import { createThemedStyles } from '../../context/ThemeContext';
 
 /** Numbered instructions. In each of `steps`, text between asterisks is bold. `children` follow them. */
 export function StepList({ steps, children }) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <ListCard>
       {steps.map((step, index) => (
-        <View key={step} style={styles.step} accessible>
+        <View key={step} style={[styles.step, isLargeText && styles.largeStep]} accessible>
           <View style={styles.number}>
             <AppText variant="caption" weight="semiBold" color="accentText" maxScale={1}>
               {index + 1}
@@ -32,6 +34,7 @@ export function StepList({ steps, children }) {
 
 const useStyles = createThemedStyles((colors) => ({
   step: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+  largeStep: { flexDirection: 'column', alignItems: 'flex-start', gap: 4 },
   number: {
     width: 28,
     height: 28,
@@ -40,5 +43,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.accentTint,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 }));

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { useTheme } from '../../context/ThemeContext';
+
+import { AppText } from './AppText';
 
 /** The left-aligned title of a tab, with an optional control on the right. */
 export function TabHeader({ title, subtitle, trailing }) {

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '../../utils/formatNumbers';
+
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
-import { formatCount } from '../../utils/formatNumbers';
 
 /** A titled progress bar for a `{ completedCount, totalCount }`, which may still be null. */
 export function TaskProgress({ title, progress }) {

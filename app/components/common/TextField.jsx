@@ -1,12 +1,13 @@
 import { use, useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { AppText, useTextStyle } from './AppText';
-import { IconButton } from './IconButton';
-import { Notice } from './Notice';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { FocusedFieldContext } from '../../hooks/useFocusedFieldScroll';
+
+import { AppText, useTextStyle } from './AppText';
+import { IconButton } from './IconButton';
+import { Notice } from './Notice';
 
 /** A labelled input for identifiers and searches: no autocorrection, with its error below it. */
 export function TextField({

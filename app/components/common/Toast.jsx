@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { AppText } from './AppText';
-import { FadeIn } from './FadeIn';
-import { Icon } from './Icon';
 import { RADII, SHADOWS } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { hideToast } from '../../store/sessionSlice';
+
+import { AppText } from './AppText';
+import { FadeIn } from './FadeIn';
+import { Icon } from './Icon';
 
 const DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;

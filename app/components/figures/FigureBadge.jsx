@@ -5,13 +5,13 @@ import { Touchable } from '../common/Touchable';
 const CHANGE_APPEARANCES = {
   up: { tone: 'accent', icon: 'arrow-up-right' },
   down: { tone: 'negative', icon: 'arrow-down-right' },
-  flat: { tone: 'neutral', icon: 'arrow-right' },
+  flat: { tone: 'neutral' },
 };
 
 /** The badge beside a figure: its change, or a "Partial" button. */
 export function FigureBadge({ metric, figures, onPartialPress }) {
   const figure = figures.metrics[metric];
-  if (figure.isAvailable && figures.isPartial) {
+  if (figure.value !== null && figures.isPartial) {
     return (
       <Touchable label="Partial: see what is missing" hitSlop={12} onPress={onPartialPress}>
         <Pill text="Partial" tone="warning" />

@@ -20,7 +20,7 @@ export function LoadHistoryBanner() {
     <Banner
       tone="accent"
       icon="download-cloud"
-      title="Apple has older days"
+      title="Older sales available"
       action={{ label: 'Load history', onPress: () => dispatch(requestRefresh()) }}
     />
   );

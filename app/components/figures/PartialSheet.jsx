@@ -54,7 +54,7 @@ export function PartialSheet({ figures, onClose }) {
         )}
         <AppText color="secondaryText">
           {canLoadHistory
-            ? 'Apple still has reports that aren’t on this device. Load them from your history.'
+            ? 'Apple still has older reports. Choose Load history on Stats or on the Import tab to get them.'
             : 'Refresh to load recent days. Apple keeps daily reports for a year, so older days need report files that you saved.'}
         </AppText>
         <Button label="See your history" onPress={openHistory} />

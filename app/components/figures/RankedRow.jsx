@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { formatPercent } from '../../utils/formatNumbers';
+import { formatPercent, NO_VALUE_TEXT } from '../../utils/formatNumbers';
 import { AppAvatar } from '../common/AppAvatar';
 import { AppText } from '../common/AppText';
 import { IconBadge } from '../common/IconBadge';
@@ -37,7 +37,7 @@ function RowIcon({ dimension, item }) {
 export function RankedRow({ dimension, item, valueText, onPress }) {
   const { isLargeText, isNarrow } = useTheme();
   const isStacked = isLargeText || valueText.length > (isNarrow ? 10 : 16);
-  const shareText = item.share === null ? 'Refunds' : formatPercent(item.share);
+  const shareText = item.share === null ? NO_VALUE_TEXT : formatPercent(item.share);
   const label = [item.name, item.detail, valueText, shareText].filter(Boolean).join(', ');
   const content = (
     <>

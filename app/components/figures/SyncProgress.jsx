@@ -11,7 +11,8 @@ function RateLimitBanner({ pausedUntil }) {
     <Banner
       tone="warning"
       icon="clock"
-      title={`Apple is limiting requests. Resuming in ${formatCountdown(pausedUntil - now)}.`}
+      title="Apple is limiting requests"
+      text={`Resuming in ${formatCountdown(pausedUntil - now)}`}
     />
   );
 }

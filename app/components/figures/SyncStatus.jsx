@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { SyncProgress } from './SyncProgress';
 import { getSyncErrorText } from '../../constants/syncErrorTexts';
 import { useOverview } from '../../hooks/useFigures';
 import { selectHasCredential } from '../../store/sessionSlice';
@@ -11,11 +10,13 @@ import { requestRefresh } from '../../store/syncThunks';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 
+import { SyncProgress } from './SyncProgress';
+
 // A routine refresh is a handful of requests, over too soon for a progress bar to be read.
 const MIN_REQUESTS_FOR_PROGRESS = 9;
 
 function selectHasLongSync({ sync }) {
-  return sync.pausedUntil !== null || sync.progress?.totalCount >= MIN_REQUESTS_FOR_PROGRESS;
+  return sync.progress?.totalCount >= MIN_REQUESTS_FOR_PROGRESS;
 }
 
 /** The one most useful message about loading: no key, offline, an error or a long sync. */
@@ -27,6 +28,7 @@ export function SyncStatus({ isProgressHidden = false }) {
   const hasCredential = useSelector(selectHasCredential);
   const isOnline = useSelector((state) => state.session.isOnline);
   const error = useSelector((state) => state.sync.error);
+  const isPaused = useSelector((state) => state.sync.pausedUntil !== null);
   const hasLongSync = useSelector(selectHasLongSync);
   const openKeySetup = () => navigation.navigate('KeySetup');
 
@@ -42,7 +44,7 @@ export function SyncStatus({ isProgressHidden = false }) {
     );
   }
   if (!isDemo && !isOnline) {
-    const advice = hasReports ? 'Showing saved figures.' : 'Connect to load your sales.';
+    const advice = hasReports ? 'Showing saved figures.' : 'Go online to load your sales.';
     return <Banner tone="warning" icon="wifi-off" title={`You’re offline. ${advice}`} />;
   }
   if (error) {
@@ -54,6 +56,7 @@ export function SyncStatus({ isProgressHidden = false }) {
       <Banner tone="negative" icon="alert-circle" title={title} text={advice} action={action} />
     );
   }
+  if (isPaused) return <SyncProgress />;
   if (!hasLongSync || isProgressHidden) return null;
   return (
     <Card style={styles.progressCard}>

@@ -2,10 +2,11 @@
 import Feather from '@expo/vector-icons/Feather';
 import { StyleSheet, View } from 'react-native';
 
+import { METRIC_ICONS } from '../../constants/metricIcons';
+
 import { WidgetChart } from './WidgetChart';
 import { AxisLabels, StatusTag, TitleLine, ValueRows, WideHeader } from './WidgetParts';
 import { WidgetText } from './WidgetText';
-import { METRIC_ICONS } from '../../constants/metricIcons';
 
 function SmallSummary({ snapshot, status }) {
   const { colors, message } = snapshot;

@@ -1,10 +1,11 @@
 // One layout for each Lock Screen family. targets/widget/LockLayouts.swift mirrors them.
 import { StyleSheet, View } from 'react-native';
 
-import { WidgetText } from './WidgetText';
 import { METRIC_ICONS } from '../../constants/metricIcons';
 import { LOCK_SCREEN_COLORS } from '../../constants/theme';
 import { Icon } from '../common/Icon';
+
+import { WidgetText } from './WidgetText';
 
 const { text, secondaryText, background } = LOCK_SCREEN_COLORS;
 

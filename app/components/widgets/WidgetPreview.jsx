@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { FAMILIES } from '../../domain/widgets/widgetConfig';
+
 import { HomeLayout } from './HomeLayouts';
 import { LockLayout } from './LockLayouts';
 import { WIDGET_SIZES } from './widgetSizes';
-import { FAMILIES } from '../../domain/widgets/widgetConfig';
 
 /** Draws a snapshot as the extension does, at `scale` times the widget's size. */
 export function WidgetPreview({ snapshot, scale = 1, isStale = false, style }) {

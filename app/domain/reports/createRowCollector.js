@@ -90,41 +90,48 @@ export function createRowCollector(fileName) {
     }
   }
 
-  function addRecord(cells, lineNumber, isLastLine) {
-    // A data row has a digit in its Units cell. Anything else may be blank, a title or a header.
-    if (!header || !/\d/.test(cells[header.indexes.units] ?? '')) {
-      if (cells.every(isBlank)) return;
-      const nextHeader = readHeader(cells, lineNumber);
-      if (nextHeader) [header, groupsByDates, group] = [nextHeader, new Map(), null];
-      if (nextHeader) return;
-      if (!header) {
-        assertIsTitle(cells, lineNumber);
-        return;
-      }
+  function validateRow(row, lineNumber) {
+    if (row.sku === '') throw createLineError(lineNumber, 'SKU is empty.');
+    if (row.productType === '')
+      throw createLineError(lineNumber, 'Product Type Identifier is empty.');
+    if (EXPONENT_PATTERN.test(row.appSku)) {
+      throw createLineError(lineNumber, `a spreadsheet rounded the SKU to ${row.appSku}.`);
     }
+    if (!numberOccurrences.has(row.units))
+      numberOccurrences.set(row.units, { lineNumber, column: 'Units' });
+    addAmount(row.proceeds, row.proceedsCurrency, lineNumber, 'Developer Proceeds');
+    addAmount(row.customerPrice, row.customerCurrency, lineNumber, 'Customer Price');
+  }
+
+  /** Consumes a blank line, a title or a header. Returns false for anything else. */
+  function consumeNonRow(cells, lineNumber) {
+    if (cells.every(isBlank)) return true;
+    const nextHeader = readHeader(cells, lineNumber);
+    if (nextHeader) {
+      header = nextHeader;
+      groupsByDates = new Map();
+      group = null;
+      return true;
+    }
+    if (header) return false;
+    assertIsTitle(cells, lineNumber);
+    return true;
+  }
+
+  function addRecord(cells, lineNumber, isLastLine) {
+    // Nearly every line has a digit in its Units cell, and so needs no further look to be a row.
+    const hasUnits = header && /\d/.test(cells[header.indexes.units] ?? '');
+    if (!hasUnits && consumeNonRow(cells, lineNumber)) return;
     if (cells.length !== header.columnCount) assertCellCount(cells, header, lineNumber, isLastLine);
 
     const { indexes } = header;
     const row = readRow(cells, indexes);
     if (row.productType === '' && cells.some((cell) => TOTAL_LABEL_PATTERN.test(cell))) return;
-    // An export marks a report with no sales by one row with no SKU and zero units.
-    const isNoSalesMarker = row.sku === '' && row.units === '0';
-    if (!isNoSalesMarker) {
-      if (row.sku === '') throw createLineError(lineNumber, 'SKU is empty.');
-      if (row.productType === '') {
-        throw createLineError(lineNumber, 'Product Type Identifier is empty.');
-      }
-      if (EXPONENT_PATTERN.test(row.appSku)) {
-        throw createLineError(lineNumber, `a spreadsheet rounded the SKU to ${row.appSku}.`);
-      }
-      if (!numberOccurrences.has(row.units)) {
-        numberOccurrences.set(row.units, { lineNumber, column: 'Units' });
-      }
-      addAmount(row.proceeds, row.proceedsCurrency, lineNumber, 'Developer Proceeds');
-      addAmount(row.customerPrice, row.customerCurrency, lineNumber, 'Customer Price');
-    }
     selectGroup(cells[indexes.startDate].trim(), cells[indexes.endDate].trim(), lineNumber);
-    if (!isNoSalesMarker) group.rows.push(row);
+    // An export marks a report with no sales by one row with no SKU and zero units.
+    if (row.sku === '' && row.units === '0') return;
+    validateRow(row, lineNumber);
+    group.rows.push(row);
   }
 
   function finish() {

@@ -1,7 +1,8 @@
 import { Inflate } from 'pako';
 
-import { ReportFileError } from './ReportFileError';
 import { yieldToEventLoop } from '../../utils/async';
+
+import { ReportFileError } from './ReportFileError';
 
 export const MAX_REPORT_BYTES = 100_000_000;
 

@@ -7,6 +7,7 @@ import Papa from 'papaparse';
 
 import { addDays, getDayRange, getRangeKey } from '../dates';
 import { getReportFrequency } from '../reportCalendar';
+
 import { COLUMN_HEADERS, OTHER_REPORT_TYPES, REQUIRED_FIELDS } from './columns';
 import { parseReportFileName } from './fileName';
 import { createLineError, quoteCell, ReportFileError } from './ReportFileError';

@@ -1,4 +1,5 @@
 import { getRangeKey } from '../dates';
+
 import { createLineError } from './ReportFileError';
 
 /**

@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 
+import { yieldToEventLoop } from '../../utils/async';
+
 import { detectDelimiter } from './layout';
 import { createLineError } from './ReportFileError';
-import { yieldToEventLoop } from '../../utils/async';
 
 const BATCH_LENGTH = 256 * 1024;
 const QUOTED_CELL_PATTERN = /^"((?:[^"]|"")*)"\s*$/;

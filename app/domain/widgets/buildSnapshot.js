@@ -8,6 +8,7 @@ import { METRICS, UNAVAILABLE_TEXT } from '../metrics';
 import { PERIODS } from '../periods';
 import { getPublicationTime } from '../reportCalendar';
 import { ACCOUNT_SCOPE } from '../scopes';
+
 import { buildSnapshotChart } from './buildSnapshotChart';
 import { buildSnapshotRows } from './buildSnapshotRows';
 import { buildWidgetColors } from './colors';
@@ -16,7 +17,7 @@ import { FAMILIES, getChartRestriction, STYLE_LABELS } from './widgetConfig';
 // Figures are out of date once two newer reports are due. One is normal between daily refreshes.
 const STALE_REPORT_COUNT = 2;
 const STALE_MARK = 'Out of date';
-const CHANGE_SIGNS = { up: '▲', down: '▼', flat: '=' };
+const CHANGE_PREFIXES = { up: '▲ ', down: '▼ ', flat: '' };
 
 const SYMBOL_NAMES = {
   proceeds: 'banknote',
@@ -130,7 +131,7 @@ export function buildSnapshot({ config, figures, topApps, scopeName, isSample, n
     colors: buildWidgetColors(config),
     ...texts,
     valueText,
-    deltaText: change ? `${CHANGE_SIGNS[change.direction]} ${change.text}` : '',
+    deltaText: change ? CHANGE_PREFIXES[change.direction] + change.text : '',
     message,
     partial: isPartial,
     unavailable: message !== null,

@@ -1,11 +1,11 @@
 import { extent } from 'd3-array';
 
 import { formatAxisDate } from '../../utils/formatDates';
-import { getChartPoints, isLineChart } from '../series';
+import { getAverageExtent, getChartPoints, isLineChart } from '../series';
 
-function getPointStyle({ value, isContext, isSpread }) {
+function getPointStyle({ value, isContext, isSpread, isIncomplete }) {
   if (value === null) return 'missing';
-  return isContext || isSpread ? 'faint' : 'solid';
+  return isContext || isSpread || isIncomplete ? 'faint' : 'solid';
 }
 
 /**
@@ -16,8 +16,7 @@ export function buildSnapshotChart({ figure, seriesKind, bucketUnit, isAverage }
   const points = getChartPoints(figure, seriesKind);
   const isLine = isLineChart({ points, seriesKind, isAverage });
   const values = points.map((point) => point.value);
-  // An average varies little, so its line is scaled to its own range and not from zero.
-  const [low, high] = extent(isAverage && isLine ? values : [0, ...values]);
+  const [low, high] = isAverage && isLine ? getAverageExtent(values) : extent([0, ...values]);
   const getLevel = (value) => (high === low ? 0 : Math.max(0, (value - low) / (high - low)));
 
   return {

@@ -1,4 +1,7 @@
+import { max, min } from 'd3-array';
+
 import { formatCount } from '../../utils/formatNumbers';
+import { METRICS } from '../metrics';
 import { PERIODS } from '../periods';
 
 // For each layout with rows: how many fit, and how many of those may be top apps.
@@ -17,7 +20,9 @@ export function hasTopAppRows(config) {
   return getRowLimits(config).topAppCount > 0;
 }
 
-function listDetails(figure, figures, format) {
+function listDetails(metric, figures, format) {
+  const figure = figures.metrics[metric];
+  const isAverage = METRICS[metric].isSampleOnly;
   const { period, dayCount, loadedDayCount } = figures;
   const rows = [
     [`Previous ${PERIODS[period].duration}`, figure.previousValue],
@@ -26,6 +31,10 @@ function listDetails(figure, figures, format) {
     ['Refunds', figure.refunds],
     ['Updates', figure.updates],
     ['Re-downloads', figure.redownloads],
+    ['Highest', isAverage && max(figure.series, (point) => point.value)],
+    ['Lowest', isAverage && min(figure.series, (point) => point.value)],
+    ['Gross revenue', metric === 'proceeds' && figures.metrics.gross.value],
+    ['Proceeds', metric === 'gross' && figures.metrics.proceeds.value],
   ]
     .filter(([, value]) => Number.isFinite(value))
     .map(([label, value]) => ({ label, valueText: format(value, 'compact') }));
@@ -33,7 +42,7 @@ function listDetails(figure, figures, format) {
     label: 'Days loaded',
     valueText: `${formatCount(loadedDayCount)} of ${formatCount(dayCount)}`,
   };
-  return loadedDayCount < dayCount ? [loadedRow, ...rows] : [...rows, loadedRow];
+  return loadedDayCount < dayCount ? [loadedRow, ...rows] : rows;
 }
 
 /** Returns exactly the `details` and `topApps` rows that the config's layout shows. */
@@ -43,7 +52,10 @@ export function buildSnapshotRows({ config, figures, topApps, format }) {
   const shownApps = topApps.length > 1 ? topApps.slice(0, topAppCount) : [];
   const detailCount = Math.min(rowCount - shownApps.length, MAX_DETAIL_COUNT);
   return {
-    details: listDetails(figures.metrics[config.metric], figures, format).slice(0, detailCount),
-    topApps: shownApps.map(({ name, value }) => ({ label: name, valueText: format(value, 'row') })),
+    details: listDetails(config.metric, figures, format).slice(0, detailCount),
+    topApps: shownApps.map(({ name, value }) => ({
+      label: name,
+      valueText: format(value, 'whole'),
+    })),
   };
 }

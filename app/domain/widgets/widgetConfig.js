@@ -5,6 +5,7 @@ import { METRIC_IDS } from '../metrics';
 import { PERIOD_IDS } from '../periods';
 import { ACCOUNT_SCOPE } from '../scopes';
 import { getAccumulativeRestriction, SERIES_LABELS } from '../series';
+
 import { HEX_COLOR_ERROR, parseHexColor } from './colors';
 
 export const FAMILIES = {

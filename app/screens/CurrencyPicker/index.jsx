@@ -11,10 +11,12 @@ import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { StackHeader } from '../../components/common/StackHeader';
 import { useServices } from '../../context/ServicesContext';
-import { CURRENCY_CODES, CURRENCY_NAMES } from '../../domain/currencies';
+import { CURRENCY_CODES, CURRENCY_NAMES, RETIRED_CODES } from '../../domain/currencies';
 import { updateSettings } from '../../store/settingsThunks';
 import { formatDate } from '../../utils/formatDates';
 import { matchesSearch } from '../../utils/matchesSearch';
+
+const COMMON_CODES = ['USD', 'EUR', 'GBP'];
 
 export function CurrencyPickerScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -23,8 +25,9 @@ export function CurrencyPickerScreen({ navigation }) {
   // The list is ordered once, so that it does not move while the screen closes.
   const [orderedCodes] = useState(() =>
     sort(
-      CURRENCY_CODES,
+      CURRENCY_CODES.filter((code) => !RETIRED_CODES.includes(code)),
       (code) => code !== displayCurrency,
+      (code) => !COMMON_CODES.includes(code),
       (code) => CURRENCY_NAMES[code],
     ),
   );

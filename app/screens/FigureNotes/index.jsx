@@ -35,7 +35,7 @@ function listNotes(rateTables) {
     {
       icon: 'repeat',
       title: 'Conversions are estimates',
-      text: `Each sale is converted at a monthly reference rate built into Takings. Sales before ${earliest} use that earliest table, and the newest is from ${newest}. Apple pays at its own rates.`,
+      text: `Each sale is converted at a monthly reference rate built into Takings. The rates run from ${earliest} to ${newest}, and older sales use the earliest ones. Apple pays at its own rates.`,
     },
     {
       icon: 'pie-chart',

@@ -22,7 +22,7 @@ export function ExportCard() {
       <ListRow
         leading={<IconBadge icon="share" />}
         title="Export history"
-        subtitle={errorText ?? 'A backup that Import reads back. It holds no key.'}
+        subtitle={errorText ?? 'Save a backup that you can import later. Your key isn’t included.'}
         subtitleColor={errorText ? 'negative' : 'secondaryText'}
         onPress={startExport}
       />

@@ -38,6 +38,7 @@ export const FileRow = memo(function FileRow({ filePreview }) {
       <ListRow
         leading={<IconBadge icon="alert-triangle" tone="negative" />}
         title={file.name}
+        isFileName
         subtitle={errorMessage}
         subtitleColor="negative"
       />
@@ -48,6 +49,7 @@ export const FileRow = memo(function FileRow({ filePreview }) {
     <ListRow
       leading={<IconBadge icon="file-text" tone={willImport ? 'accent' : 'neutral'} />}
       title={file.name}
+      isFileName
       subtitle={describeReports(reports)}
       trailing={willImport && <Icon name="check-circle" color="accentText" />}
     />

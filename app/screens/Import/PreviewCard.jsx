@@ -8,17 +8,18 @@ import { formatDateRange } from '../../utils/formatDates';
 import { formatCount, formatQuantity } from '../../utils/formatNumbers';
 
 /** What confirming would store. `summary` comes from `summarizeImport`. */
-export function PreviewCard({ summary }) {
+export function PreviewCard({ summary, isImporting }) {
   const { fileCount, dateRange, dayCount, rowCount, appCount, skippedReportCount } = summary;
   const createTile = (count, noun) => ({
     label: count === 1 ? noun : `${noun}s`,
     valueText: formatCount(count),
   });
+  const title = isImporting ? 'Adding to your history' : 'Ready to import';
   return (
     <Card style={styles.card}>
       <View>
         <AppText role="heading" variant="section">
-          {fileCount > 0 ? 'Ready to import' : 'Nothing to import'}
+          {fileCount > 0 ? title : 'Nothing to import'}
         </AppText>
         <AppText variant="secondary" color="secondaryText">
           {fileCount > 0 ? formatDateRange(dateRange) : 'Each file’s reason is listed with it.'}

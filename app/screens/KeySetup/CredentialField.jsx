@@ -1,8 +1,9 @@
 import { useField } from 'formik';
 
+import { TextField } from '../../components/common/TextField';
+
 import { FIELD_GUIDES } from './fieldGuides';
 import { PrivateKeyField } from './PrivateKeyField';
-import { TextField } from '../../components/common/TextField';
 
 /** One field of the form. Its error shows after a paste, on leaving it, or on Next or Test. */
 export function CredentialField({ name, onSubmit }) {

@@ -1,7 +1,5 @@
 import { View } from 'react-native';
 
-import { CredentialField } from './CredentialField';
-import { FIELD_GUIDES } from './fieldGuides';
 import { AppText } from '../../components/common/AppText';
 import { FadeIn } from '../../components/common/FadeIn';
 import { Icon } from '../../components/common/Icon';
@@ -9,14 +7,19 @@ import { ListRow } from '../../components/common/ListRow';
 import { StepList } from '../../components/common/StepList';
 import { SPACING } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { CREDENTIAL_FIELDS } from '../../domain/credential';
+
+import { CredentialField } from './CredentialField';
+import { FIELD_GUIDES } from './fieldGuides';
 
 export function GuidedStep({ stepIndex, onSubmit }) {
   const styles = useStyles();
+  const { isNarrow } = useTheme();
   const { links } = useServices();
   const name = CREDENTIAL_FIELDS[stepIndex];
   const { label, steps, url } = FIELD_GUIDES[name];
+  const field = <CredentialField name={name} onSubmit={onSubmit} />;
   return (
     <>
       <View style={styles.progress}>
@@ -33,6 +36,8 @@ export function GuidedStep({ stepIndex, onSubmit }) {
             {label}
           </AppText>
         </View>
+        {/* Below the instructions, a small screen would hide the field. */}
+        {isNarrow && field}
         <StepList steps={steps}>
           <ListRow
             leading={
@@ -46,7 +51,7 @@ export function GuidedStep({ stepIndex, onSubmit }) {
             onPress={() => links.openUrl(url)}
           />
         </StepList>
-        <CredentialField name={name} onSubmit={onSubmit} />
+        {!isNarrow && field}
       </FadeIn>
     </>
   );

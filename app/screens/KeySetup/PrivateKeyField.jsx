@@ -60,6 +60,7 @@ export function PrivateKeyField({ error }) {
           <ListRow
             leading={<IconBadge icon="key" tone={error ? 'negative' : 'accent'} />}
             title={values.keyFileName}
+            isFileName
             subtitle={fileKeyId ? `Key ID ${fileKeyId}, from the file name` : 'Private key file'}
             trailing={
               <IconButton

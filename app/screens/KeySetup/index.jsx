@@ -3,10 +3,6 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { CredentialField } from './CredentialField';
-import { FirstSync } from './FirstSync';
-import { GuidedStep } from './GuidedStep';
-import { useKeySetup } from './useKeySetup';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
@@ -19,6 +15,11 @@ import { DeleteHistorySheet } from '../../components/figures/DeleteHistorySheet'
 import { CREDENTIAL_FIELDS } from '../../domain/credential';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { selectHasCredential } from '../../store/sessionSlice';
+
+import { CredentialField } from './CredentialField';
+import { FirstSync } from './FirstSync';
+import { GuidedStep } from './GuidedStep';
+import { useKeySetup } from './useKeySetup';
 
 const ENTRY_LABELS = { guided: 'Guided', manual: 'Manual' };
 const LAST_STEP_INDEX = CREDENTIAL_FIELDS.length - 1;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScrubOverlay } from './ScrubOverlay';
 import { describeChart } from '../../components/charts/describeChart';
 import { SeriesChart } from '../../components/charts/SeriesChart';
 import { AppText } from '../../components/common/AppText';
@@ -29,11 +28,14 @@ import {
 import { useSelectionHaptic } from '../../hooks/useSelectionHaptic';
 import { formatPeriodDates, formatPointDates } from '../../utils/formatDates';
 
-function describePoint(point, seriesKind) {
+import { ScrubOverlay } from './ScrubOverlay';
+
+function describePoint(point, seriesKind, bucketUnit) {
   const dayCount = countSpanDays(toSpan(point));
   if (point.value === null) return 'Not loaded';
   if (point.loadedDayCount < dayCount) return describeLoadedDays({ ...point, dayCount });
   if (point.isSpread) return 'Estimated from a longer report';
+  if (point.isIncomplete) return `Part of a ${bucketUnit}`;
   if (point.isContext) return 'Before this period';
   return seriesKind === 'accumulative' ? 'Running total' : ' ';
 }
@@ -84,7 +86,9 @@ export function ChartCard({ metric, figures }) {
           }
         />
         <AppText variant="caption" color="secondaryText">
-          {point ? describePoint(point, seriesKind) : describeComparison(metric, figures)}
+          {point
+            ? describePoint(point, seriesKind, figures.bucketUnit)
+            : describeComparison(metric, figures)}
         </AppText>
       </View>
       <SeriesChart
@@ -105,7 +109,7 @@ export function ChartCard({ metric, figures }) {
         )}
       />
       {figure.series.some(({ isSpread }) => isSpread) && (
-        <Notice>Lighter bars come from a longer report, spread evenly over its days.</Notice>
+        <Notice>Some lighter bars come from a longer report, spread evenly over its days.</Notice>
       )}
       {unconvertedText && <Notice tone="warning">{unconvertedText}</Notice>}
       {canAccumulate && (
@@ -124,7 +128,7 @@ export function ChartCard({ metric, figures }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8 },
+  card: { flexGrow: 1, gap: 8 },
   // The badge keeps its space while scrubbing, so that the chart does not move under the finger.
   hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -1,10 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { ChartCard } from './ChartCard';
-import { PeriodFacts } from './PeriodFacts';
-import { SampleMetricNote } from './SampleMetricNote';
-import { useBreakdown } from './useBreakdown';
 import { Card, ListCardItem } from '../../components/common/Card';
 import { ChipRow } from '../../components/common/ChipRow';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -17,12 +13,17 @@ import { PeriodSelector } from '../../components/figures/PeriodSelector';
 import { RankedRow } from '../../components/figures/RankedRow';
 import { ReadErrorCard } from '../../components/figures/ReadErrorCard';
 import { SyncStatus } from '../../components/figures/SyncStatus';
-import { RADII } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { createValueFormatter } from '../../domain/figureText';
 import { METRICS } from '../../domain/metrics';
 import { useFigureQuery, useFigures, useScopeName } from '../../hooks/useFigures';
 import { updateSettings } from '../../store/settingsThunks';
+
+import { ChartCard } from './ChartCard';
+import { PeriodFacts } from './PeriodFacts';
+import { SampleMetricNote } from './SampleMetricNote';
+import { useBreakdown } from './useBreakdown';
 
 function BreakdownRow({ breakdown, index }) {
   const dispatch = useDispatch();
@@ -68,20 +69,26 @@ export function MetricDetailScreen({ route, navigation }) {
       }
     />
   );
-  const summary = (
+  const controls = (
     <>
       <SampleDataBanner />
       <SyncStatus />
       {figure?.isAvailable !== false && <PeriodSelector />}
+    </>
+  );
+  const chart = (
+    <>
       {isError && <ReadErrorCard onRetry={refetch} />}
       {!figure && !isError && <Skeleton height={330} radius={RADII.card} />}
       {figure?.isAvailable && <ChartCard metric={metric} figures={figures} />}
       {isSampleOnly && figure && <SampleMetricNote metric={metric} />}
-      {hasBreakdown && <PeriodFacts metric={metric} figures={figures} />}
     </>
   );
-  const dimensionSelector = hasBreakdown && (
-    <ChipRow label="Breakdown" options={options} value={dimension} onChange={setDimension} />
+  const aboveList = hasBreakdown && (
+    <>
+      <PeriodFacts metric={metric} figures={figures} />
+      <ChipRow label="Breakdown" options={options} value={dimension} onChange={setDimension} />
+    </>
   );
   const listProps = {
     data: hasBreakdown ? breakdown?.items : [],
@@ -91,33 +98,38 @@ export function MetricDetailScreen({ route, navigation }) {
         <EmptyState
           icon="bar-chart-2"
           title="Nothing to break down"
-          text="There were none in this period. Try a longer one."
+          text={`No ${label.toLowerCase()} in this period. Try a longer one.`}
         />
       </Card>
     ),
   };
 
-  if (isWide && !isSampleOnly) {
-    const aside = (
-      <View style={styles.aside}>
-        {dimensionSelector}
-        <FlatList {...listProps} />
-      </View>
-    );
+  if (isWide && hasBreakdown) {
+    const listHeader = <View style={styles.listHeader}>{aboveList}</View>;
     return (
-      <Screen isFullWidth header={header} aside={aside}>
-        {summary}
+      <Screen
+        isFullWidth
+        header={
+          <>
+            {header}
+            {controls}
+          </>
+        }
+        aside={<FlatList {...listProps} ListHeaderComponent={listHeader} />}
+      >
+        {chart}
       </Screen>
     );
   }
   return (
     <Screen header={header} listProps={listProps}>
-      {summary}
-      {dimensionSelector}
+      {controls}
+      {chart}
+      {aboveList}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  aside: { flex: 1, gap: 12 },
+  listHeader: { gap: SPACING.gap, paddingBottom: SPACING.gap },
 });

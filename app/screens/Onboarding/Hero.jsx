@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { HERO_SNAPSHOTS } from './heroSnapshots';
 import { WidgetPreview } from '../../components/widgets/WidgetPreview';
 import { SHADOWS } from '../../constants/theme';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+
+import { HERO_SNAPSHOTS } from './heroSnapshots';
 
 const ARTWORK_SIZE = 350;
 const MAX_SCALE = 1.25;

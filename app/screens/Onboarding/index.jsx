@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Hero } from './Hero';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { FadeIn } from '../../components/common/FadeIn';
 import { Screen } from '../../components/common/Screen';
 import { useTheme } from '../../context/ThemeContext';
 import { enterDemoMode } from '../../store/accountThunks';
+
+import { Hero } from './Hero';
 
 export function OnboardingScreen({ navigation }) {
   const dispatch = useDispatch();

@@ -65,7 +65,7 @@ export function ReminderSection() {
           tone="warning"
           icon="bell-off"
           title="Notifications are off for Takings"
-          text="Allow them in Settings to get the reminder."
+          text="Allow them in iOS Settings to get the reminder."
           action={{ label: 'Open Settings', onPress: links.openSystemSettings }}
         />
       )}

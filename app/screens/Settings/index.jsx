@@ -2,8 +2,6 @@ import Constants from 'expo-constants';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { KeySection } from './KeySection';
-import { ReminderSection } from './ReminderSection';
 import { AppText } from '../../components/common/AppText';
 import { ListCard } from '../../components/common/Card';
 import { Columns, Stack } from '../../components/common/Columns';
@@ -20,6 +18,9 @@ import { enterDemoMode, enterLiveMode } from '../../store/accountThunks';
 import { selectHasCredential } from '../../store/sessionSlice';
 import { selectSettings } from '../../store/settingsSlice';
 import { formatQuantity } from '../../utils/formatNumbers';
+
+import { KeySection } from './KeySection';
+import { ReminderSection } from './ReminderSection';
 
 export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();

@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 
+/** The widths of the headline card and the top list, side by side above the grid. */
+export const WIDE_COLUMN_WEIGHTS = [5, 3.4];
+
 /** Equal-width cards: four across in a wide window, two on a phone, and half that with large text. */
 export function CardGrid({ children }) {
   const { isWide, isLargeText } = useTheme();

@@ -1,8 +1,5 @@
 import { memo, useState } from 'react';
 
-import { CardGrid } from './CardGrid';
-import { HeadlineCard, SmallCard } from './MetricCard';
-import { TopList } from './TopList';
 import { Columns } from '../../components/common/Columns';
 import { FadeIn } from '../../components/common/FadeIn';
 import { Notice } from '../../components/common/Notice';
@@ -12,6 +9,10 @@ import { useTheme } from '../../context/ThemeContext';
 import { METRIC_IDS } from '../../domain/metrics';
 import { formatDate } from '../../utils/formatDates';
 
+import { CardGrid, WIDE_COLUMN_WEIGHTS } from './CardGrid';
+import { HeadlineCard, SmallCard } from './MetricCard';
+import { TopList } from './TopList';
+
 const [HEADLINE_METRIC, ...OTHER_METRICS] = METRIC_IDS;
 
 export const FigureCards = memo(function FigureCards({ figures }) {
@@ -20,13 +21,13 @@ export const FigureCards = memo(function FigureCards({ figures }) {
   const cardProps = { figures, onPartialPress: () => setIsExplainingPartial(true) };
   return (
     <FadeIn style={{ gap: isWide ? SPACING.gutter : SPACING.gap }}>
-      {figures.isYesterdayPending && (
+      {figures.isYesterdayPending && figures.loadedDayCount > 0 && (
         <Notice>
           Apple hasn’t published yesterday’s report yet (usually by 8:00 Pacific time), so figures
           run to {formatDate(figures.range.endDate, 'd MMM')}.
         </Notice>
       )}
-      <Columns weights={[5, 3.4]}>
+      <Columns weights={WIDE_COLUMN_WEIGHTS}>
         <HeadlineCard metric={HEADLINE_METRIC} {...cardProps} />
         {isWide && <TopList figures={figures} />}
       </Columns>

@@ -34,7 +34,7 @@ function CardFrame({ metric, figures, hasChevron, hint, style, onPartialPress, c
     METRICS[metric].label,
     figure.value !== null && createValueFormatter(metric, figures.currency)(figure.value),
     describeChange(metric, figure)?.spokenText,
-    figure.isAvailable && figures.isPartial && 'Partial',
+    figure.value !== null && figures.isPartial && 'Partial',
     describeComparison(metric, figures),
     unconvertedText,
   ].filter(Boolean);
@@ -93,7 +93,7 @@ export function HeadlineCard({ metric, figures, onPartialPress }) {
           {describeComparison(metric, figures)}
         </AppText>
       </View>
-      <SeriesChart {...chartProps} minHeight={isWide ? 270 : 118} />
+      <SeriesChart {...chartProps} minHeight={isWide ? 270 : 122} />
     </CardFrame>
   );
 }
@@ -116,7 +116,7 @@ export function SmallCard({ metric, figures, onPartialPress }) {
         <FigureBadge metric={metric} figures={figures} onPartialPress={onPartialPress} />
       </View>
       {figure.isAvailable ? (
-        <Sparkline values={values} />
+        <Sparkline values={values} isAverage={METRICS[metric].isSampleOnly} />
       ) : (
         <AppText variant="caption" color="secondaryText">
           {UNAVAILABLE_TEXT}
@@ -131,7 +131,6 @@ const styles = StyleSheet.create({
   headlineCard: { gap: 2, paddingBottom: 12 },
   smallCard: {
     gap: 2,
-    justifyContent: 'space-between',
     paddingHorizontal: 14,
     paddingTop: 12,
     paddingBottom: 10,

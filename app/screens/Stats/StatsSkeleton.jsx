@@ -1,20 +1,31 @@
 import { range } from 'd3-array';
 import { StyleSheet } from 'react-native';
 
-import { CardGrid } from './CardGrid';
 import { Card } from '../../components/common/Card';
+import { Columns } from '../../components/common/Columns';
 import { Skeleton } from '../../components/common/Skeleton';
 import { useTheme } from '../../context/ThemeContext';
+
+import { CardGrid, WIDE_COLUMN_WEIGHTS } from './CardGrid';
 
 export function StatsSkeleton() {
   const { isWide } = useTheme();
   return (
     <>
-      <Card accessible aria-label="Loading figures" aria-busy style={styles.card}>
-        <Skeleton width={110} height={22} />
-        <Skeleton width={170} height={40} />
-        <Skeleton height={isWide ? 280 : 128} />
-      </Card>
+      <Columns weights={WIDE_COLUMN_WEIGHTS}>
+        <Card accessible aria-label="Loading figures" aria-busy style={styles.card}>
+          <Skeleton width={110} height={22} />
+          <Skeleton width={170} height={40} />
+          <Skeleton height={isWide ? 280 : 128} />
+        </Card>
+        {isWide && (
+          <Card style={styles.card}>
+            {range(6).map((index) => (
+              <Skeleton key={index} height={index === 0 ? 22 : 54} />
+            ))}
+          </Card>
+        )}
+      </Columns>
       <CardGrid>
         {range(4).map((index) => (
           <Card key={index} style={styles.card}>
@@ -29,5 +40,5 @@ export function StatsSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
+  card: { flexGrow: 1, gap: 10 },
 });

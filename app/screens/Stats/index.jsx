@@ -3,9 +3,6 @@ import { useCallback, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { FigureCards } from './FigureCards';
-import { StatsFooter } from './StatsFooter';
-import { StatsSkeleton } from './StatsSkeleton';
 import { SampleDataBanner } from '../../components/common/SampleDataBanner';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
@@ -21,6 +18,10 @@ import { selectIsSyncing } from '../../store/syncSlice';
 import { requestRefresh, refreshIfStale } from '../../store/syncThunks';
 import { sleep } from '../../utils/async';
 import { formatPeriodDates } from '../../utils/formatDates';
+
+import { FigureCards } from './FigureCards';
+import { StatsFooter } from './StatsFooter';
+import { StatsSkeleton } from './StatsSkeleton';
 
 // A longer sync shows its own progress, so the spinner does not hold the screen down for it.
 const MAX_SPINNER_MS = 3000;

@@ -1,12 +1,13 @@
 import { useSelector } from 'react-redux';
 
-import { OptionRow } from './OptionRow';
 import { ListCard } from '../../components/common/Card';
 import { METRIC_IDS, METRICS, UNAVAILABLE_TEXT } from '../../domain/metrics';
 import { PERIOD_IDS, PERIODS } from '../../domain/periods';
 import { ACCOUNT_SCOPE } from '../../domain/scopes';
 import { useOverview } from '../../hooks/useFigures';
 import { selectIsDemo } from '../../store/settingsSlice';
+
+import { OptionRow } from './OptionRow';
 
 const PERIOD_OPTIONS = PERIOD_IDS.map((period) => ({
   value: period,

@@ -55,6 +55,11 @@ export function PaletteCard({ config, texts, errors, onChange }) {
           );
         })}
       </View>
+      {!isReadable(config.accent, config.background) && (
+        <Notice tone="warning">
+          The accent is hard to read on this background. Try a lighter or darker one.
+        </Notice>
+      )}
       <View style={[styles.fields, !isLargeText && styles.fieldRow]}>
         {Object.entries(COLOR_FIELDS).map(([name, label]) => (
           <View key={name} style={!isLargeText && styles.field}>
@@ -71,11 +76,6 @@ export function PaletteCard({ config, texts, errors, onChange }) {
           </View>
         ))}
       </View>
-      {!isReadable(config.accent, config.background) && (
-        <Notice tone="warning">
-          The accent is hard to read on this background. Try a lighter or darker one.
-        </Notice>
-      )}
     </Card>
   );
 }

@@ -1,11 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ContentCard } from './ContentCard';
-import { EditorPreview } from './EditorPreview';
-import { PaletteCard } from './PaletteCard';
-import { StyleCard } from './StyleCard';
-import { useWidgetDraft } from './useWidgetDraft';
 import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/Card';
 import { ChipRow } from '../../components/common/ChipRow';
@@ -21,6 +16,12 @@ import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { showToast } from '../../store/sessionSlice';
 import { selectWidgetConfigs } from '../../store/widgetConfigsSlice';
 import { deleteWidget, saveWidget } from '../../store/widgetThunks';
+
+import { ContentCard } from './ContentCard';
+import { EditorPreview } from './EditorPreview';
+import { PaletteCard } from './PaletteCard';
+import { StyleCard } from './StyleCard';
+import { useWidgetDraft } from './useWidgetDraft';
 
 const FAMILY_OPTIONS = Object.entries(FAMILIES).map(([value, { label }]) => ({ value, label }));
 

@@ -37,21 +37,34 @@ function LockScreen({ colors }) {
   );
 }
 
-function Widget({ colors, y }) {
+function Widget({ colors, y, hasChart }) {
   return (
     <G>
       <Rect x={8} y={y} width={56} height={26} rx={6} fill={colors.accent} />
-      {BAR_HEIGHTS.map((height, index) => (
-        <Rect
-          key={index}
-          x={14 + index * 8}
-          y={y + 21 - height}
-          width={4}
-          height={height}
-          rx={1}
+      {!hasChart && (
+        <Text
+          x={36}
+          y={y + 18}
+          fontSize={13}
+          fontFamily={FONTS.bold}
+          textAnchor="middle"
           fill={colors.onAccent}
-        />
-      ))}
+        >
+          $486
+        </Text>
+      )}
+      {hasChart &&
+        BAR_HEIGHTS.map((height, index) => (
+          <Rect
+            key={index}
+            x={14 + index * 8}
+            y={y + 21 - height}
+            width={4}
+            height={height}
+            rx={1}
+            fill={colors.onAccent}
+          />
+        ))}
     </G>
   );
 }
@@ -114,7 +127,7 @@ export function GuideIllustration({ isLockScreen }) {
       </Phone>
       <Phone index={2} colors={colors}>
         <Background colors={colors} firstRow={5} />
-        <Widget colors={colors} y={widgetY} />
+        <Widget colors={colors} y={widgetY} hasChart={!isLockScreen} />
         <Rect
           x={8}
           y={widgetY + 31}

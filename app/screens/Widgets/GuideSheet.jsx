@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { GuideIllustration } from './GuideIllustration';
 import { BottomSheet } from '../../components/common/BottomSheet';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { StepList } from '../../components/common/StepList';
+
+import { GuideIllustration } from './GuideIllustration';
 
 const SCREEN_LABELS = { home: 'Home Screen', lock: 'Lock Screen' };
 

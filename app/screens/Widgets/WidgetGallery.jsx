@@ -16,6 +16,7 @@ const LOCK_TILE_HEIGHT = 96;
 
 function Tile({ snapshot, scale, actionLabel, onPress }) {
   const styles = useStyles();
+  const { isNarrow, isLargeText } = useTheme();
   const { family, title, subtitle } = snapshot;
   const isHalfWidth = family === 'small' || family === 'circular';
   const width = Math.floor(WIDGET_SIZES[isHalfWidth ? 'small' : 'medium'].width * scale);
@@ -24,10 +25,10 @@ function Tile({ snapshot, scale, actionLabel, onPress }) {
       label={`${actionLabel} ${title}, ${subtitle}`}
       accessibilityHint={snapshot.status.accessibilityText}
       onPress={onPress}
-      style={{ width }}
+      style={{ width: isLargeText ? '100%' : width }}
     >
       {FAMILIES[family].isLockScreen ? (
-        <Wallpaper isLockScreen style={{ height: LOCK_TILE_HEIGHT * scale }}>
+        <Wallpaper isLockScreen style={{ width, height: LOCK_TILE_HEIGHT * scale }}>
           <WidgetPreview snapshot={snapshot} scale={scale} />
         </Wallpaper>
       ) : (
@@ -35,7 +36,7 @@ function Tile({ snapshot, scale, actionLabel, onPress }) {
       )}
       <View style={styles.caption}>
         <AppText variant="secondary" weight="semiBold">
-          {title}
+          {isNarrow && isHalfWidth ? title.replace(' · ', '\n') : title}
         </AppText>
         <AppText variant="caption" color="secondaryText" numberOfLines={2}>
           {subtitle}

@@ -1,8 +1,6 @@
 import { Fragment, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { GuideSheet } from './GuideSheet';
-import { WidgetGallery } from './WidgetGallery';
 import { ListCard } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconBadge } from '../../components/common/IconBadge';
@@ -19,6 +17,9 @@ import { useSnapshots } from '../../hooks/useSnapshots';
 import { showToast } from '../../store/sessionSlice';
 import { selectWidgetConfigs } from '../../store/widgetConfigsSlice';
 import { saveWidget } from '../../store/widgetThunks';
+
+import { GuideSheet } from './GuideSheet';
+import { WidgetGallery } from './WidgetGallery';
 
 const SECTIONS = [
   { title: 'Home Screen', isLockScreen: false },

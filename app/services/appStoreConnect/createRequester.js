@@ -1,8 +1,9 @@
-import { createTokenProvider } from './createTokenProvider';
-import { createResponseError, SalesApiError } from './SalesApiError';
 import { throwIfAborted } from '../../utils/async';
 
-export const REQUEST_TIMEOUT_MS = 45_000;
+import { createTokenProvider } from './createTokenProvider';
+import { createResponseError, SalesApiError } from './SalesApiError';
+
+const REQUEST_TIMEOUT_MS = 45_000;
 
 /** Returns `requestBytes(url, accept)`, which resolves to the body or throws SalesApiError. */
 export function createRequester({ credential, fetch, signal }) {

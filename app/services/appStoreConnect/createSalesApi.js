@@ -1,11 +1,12 @@
-import { createRequester } from './createRequester';
-import { parseJsonBody, SalesApiError } from './SalesApiError';
 import { getDayRange, getRangeKey, getYearRange } from '../../domain/dates';
 import { decodeReport } from '../../domain/reports/decodeReport';
 import { parseSalesReport } from '../../domain/reports/parseSalesReport';
 import { ReportFileError } from '../../domain/reports/ReportFileError';
 
-export const API_ORIGIN = 'https://api.appstoreconnect.apple.com';
+import { createRequester } from './createRequester';
+import { parseJsonBody, SalesApiError } from './SalesApiError';
+
+const API_ORIGIN = 'https://api.appstoreconnect.apple.com';
 
 function buildUrl(path, query) {
   return `${API_ORIGIN}${path}?${new URLSearchParams(query)}`;

@@ -1,6 +1,7 @@
-import { createSalesApi } from './createSalesApi';
 import { addDays } from '../../domain/dates';
 import { getReportCalendar } from '../../domain/reportCalendar';
+
+import { createSalesApi } from './createSalesApi';
 
 /**
  * Resolves if `credential` can read sales reports. Listing apps proves neither the role nor the

@@ -36,11 +36,11 @@ export function createStorage({ sqlite, ratesSource }) {
     write: async (name, task) => (await getDatabase(name)).write(task),
     deleteDatabase: (name) =>
       enqueue(async () => {
-        const database = databases.get(name);
+        await databases.get(name)?.close();
         databases.delete(name);
-        // expo-sqlite refuses to delete a file that is open or does not exist. Opening one creates it.
-        await (database?.close() ??
-          (await sqlite.openDatabaseAsync(FILE_NAMES[name])).closeAsync());
+        // expo-sqlite refuses to delete a file that does not exist. Opening one creates it.
+        const connection = await sqlite.openDatabaseAsync(FILE_NAMES[name]);
+        await connection.closeAsync();
         await sqlite.deleteDatabaseAsync(FILE_NAMES[name]);
       }),
   };

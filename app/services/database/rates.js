@@ -1,5 +1,6 @@
-import { rebuildTotals } from './rebuildTotals';
 import { findRateTable, getConversionDate } from '../../domain/rates';
+
+import { rebuildTotals } from './rebuildTotals';
 
 export function listRateDates(connection) {
   return connection.getAllAsync('SELECT DISTINCT rate_date AS date FROM rates ORDER BY rate_date');

@@ -1,8 +1,9 @@
 // The one write path for reports: sync, import and demo all call `saveReports`.
-import { listRateDates } from './rates';
-import { rebuildTotals } from './rebuildTotals';
 import { getRangeKey } from '../../domain/dates';
 import { findRateTable, getConversionDate } from '../../domain/rates';
+
+import { listRateDates } from './rates';
+import { rebuildTotals } from './rebuildTotals';
 
 const INSERT_BATCH_SIZE = 2000;
 

@@ -3,23 +3,9 @@ import { METRICS } from '../../domain/metrics';
 
 const SPAN_COLUMNS = `unixepoch(start_date) / 86400 AS firstDay, unixepoch(end_date) / 86400 AS lastDay`;
 
-// The reports in $ids, each with the rate from USD to $currency in its own rate table.
-const SELECTED_REPORTS = `
-  json_each($ids) AS selected
-  CROSS JOIN reports ON reports.id = selected.value
-  CROSS JOIN rates ON rates.rate_date = reports.rate_date AND rates.currency = $currency`;
-
-const SELECTED_TOTALS = `${SELECTED_REPORTS}
-  CROSS JOIN report_totals ON report_id = reports.id AND scope = $scope`;
-
-function getSelectionParams({ reportIds, scope, currency }) {
-  return { $ids: JSON.stringify(reportIds), $scope: scope, $currency: currency };
-}
-
-/** Returns a number that increases whenever this connection writes a row. */
-export async function getChangeCount(connection) {
-  return (await connection.getFirstAsync('SELECT total_changes() AS changeCount')).changeCount;
-}
+// Adds `rate`, from USD to $currency in each report's own rate table.
+const JOIN_RATE =
+  'CROSS JOIN rates ON rates.rate_date = reports.rate_date AND currency = $currency';
 
 /** Lists the stored reports as `selectReports` takes them. */
 export function listReportSpans(connection) {
@@ -32,26 +18,19 @@ export function listExpiredSpans(connection) {
   return connection.getAllAsync(`SELECT ${SPAN_COLUMNS} FROM requests WHERE state = 'expired'`);
 }
 
-/** Returns a Map from report id to that report's metrics for `scope`, in `currency`. */
-export async function getReportTotals(connection, selection) {
+/** Returns a Map from each report's id to its totals for `scope`, in `currency`. */
+export async function getReportTotals(connection, { scope, currency }) {
   const rows = await connection.getAllAsync(
-    `SELECT report_id AS id, downloads, gross * rate AS gross, proceeds * rate AS proceeds
-     FROM ${SELECTED_TOTALS}`,
-    getSelectionParams(selection),
+    `SELECT report_id AS id, downloads, gross * rate AS gross, proceeds * rate AS proceeds,
+            refunded_downloads AS refundedDownloads,
+            refunded_gross * rate AS refundedGross,
+            refunded_proceeds * rate AS refundedProceeds,
+            updates, redownloads
+     FROM report_totals CROSS JOIN reports ON reports.id = report_id ${JOIN_RATE}
+     WHERE scope = $scope`,
+    { $scope: scope, $currency: currency },
   );
   return new Map(rows.map((row) => [row.id, row]));
-}
-
-/** Sums the refunds, updates and re-downloads of the selected reports. */
-export function sumSecondaryTotals(connection, selection) {
-  return connection.getFirstAsync(
-    `SELECT total(refunded_downloads) AS refundedDownloads,
-            total(refunded_gross * rate) AS refundedGross,
-            total(refunded_proceeds * rate) AS refundedProceeds,
-            total(updates) AS updates, total(redownloads) AS redownloads
-     FROM ${SELECTED_TOTALS}`,
-    getSelectionParams(selection),
-  );
 }
 
 /** Lists the amounts, by metric and currency, that have no rate and so are in no total. */
@@ -65,16 +44,16 @@ export function listUnconvertedAmounts(connection, { reportIds, scope }) {
 }
 
 /** Lists `{ key, value }` for a sales `metric` along `dimension`, largest first, without zeros. */
-export function listBreakdownTotals(connection, { metric, dimension, ...selection }) {
+export function listBreakdownTotals(connection, { metric, dimension, reportIds, scope, currency }) {
   // Only a known metric id, which is also its column name, reaches the SQL text.
   const value = METRICS[metric].unit === 'money' ? `${metric} * rate` : metric;
   return connection.getAllAsync(
     `SELECT totals.key, total(${value}) AS value
-     FROM ${SELECTED_REPORTS}
+     FROM json_each($ids) AS selected CROSS JOIN reports ON reports.id = selected.value ${JOIN_RATE}
      CROSS JOIN breakdown_totals AS totals
        ON report_id = reports.id AND scope = $scope AND dimension = $dimension
      GROUP BY totals.key HAVING abs(total(${value})) > 1e-9 ORDER BY 2 DESC, 1`,
-    { ...getSelectionParams(selection), $dimension: dimension },
+    { $ids: JSON.stringify(reportIds), $scope: scope, $currency: currency, $dimension: dimension },
   );
 }
 

@@ -1,8 +1,9 @@
-import { listReportIds } from './loadFigures';
 import { describeBreakdown } from '../../domain/breakdown';
 import { selectPeriod } from '../../domain/history';
 import { listApps } from '../database/apps';
 import { listBreakdownTotals, listProducts } from '../database/totals';
+
+import { listReportIds } from './loadFigures';
 
 /**
  * Ranks a sales `metric` by `dimension`, over the same reports as the headline figure. The result

@@ -1,9 +1,10 @@
 // A preview keeps no rows. Confirming parses each file again, so memory holds one file at a time.
-import { readReportFile } from './readReportFile';
 import { summarizeReport } from '../../domain/importPreview';
 import { ReportFileError } from '../../domain/reports/ReportFileError';
 import { yieldToEventLoop } from '../../utils/async';
 import { listApiRangeKeys, saveReports } from '../database/reports';
+
+import { readReportFile } from './readReportFile';
 
 /** Resolves to one `{ file, reports, errorMessage }` for each of `files`. Stores nothing. */
 export async function previewFiles({ database, files, signal, onProgress }) {

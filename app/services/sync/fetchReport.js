@@ -1,8 +1,9 @@
-import { CORRECTION_DAY_COUNT } from './planRequests';
 import { addDays, getYear } from '../../domain/dates';
 import { getReportCalendar, YEARLY_PUBLICATION_DELAY_DAYS } from '../../domain/reportCalendar';
 import { saveReports } from '../database/reports';
 import { saveRequests } from '../database/requests';
+
+import { CORRECTION_DAY_COUNT } from './planRequests';
 
 const PER_REPORT_FAILURE_KINDS = ['serverError', 'timeout', 'invalidResponse', 'unexpected'];
 

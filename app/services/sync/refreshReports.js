@@ -1,8 +1,9 @@
 import { createSalesApi } from '../appStoreConnect/createSalesApi';
 import { loadDemoHistory } from '../demo/loadDemoHistory';
 import { loadSettings } from '../settings';
-import { syncReports } from './syncReports';
 import { publishSnapshots } from '../widgets/publishSnapshots';
+
+import { syncReports } from './syncReports';
 
 /** Brings the current mode's reports up to date and, if that succeeds, rebuilds the snapshots. */
 export async function refreshReports(services, { signal, onProgress, onPause }) {

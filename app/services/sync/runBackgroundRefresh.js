@@ -1,12 +1,13 @@
-import { fetchReport, saveResults } from './fetchReport';
-import { planRequests } from './planRequests';
-import { runRequests } from './runRequests';
 import { getReportCalendar } from '../../domain/reportCalendar';
 import { createSalesApi } from '../appStoreConnect/createSalesApi';
 import { saveProperties } from '../database/properties';
 import { listRequests } from '../database/requests';
 import { loadSettings, saveSettings } from '../settings';
 import { publishSnapshots } from '../widgets/publishSnapshots';
+
+import { fetchReport, saveResults } from './fetchReport';
+import { planRequests } from './planRequests';
+import { runRequests } from './runRequests';
 
 async function refreshRecentDays(services, signal) {
   const { storage, keychain, fetch } = services;

@@ -1,12 +1,13 @@
-import { createBackoff } from './createBackoff';
-import { fetchReport, saveResults } from './fetchReport';
-import { planRequests } from './planRequests';
-import { runRequests } from './runRequests';
 import { addDays, getRangeKey } from '../../domain/dates';
 import { getReportCalendar, RECENT_DAY_COUNT } from '../../domain/reportCalendar';
 import { saveApps } from '../database/apps';
 import { saveProperties } from '../database/properties';
 import { listRequests } from '../database/requests';
+
+import { createBackoff } from './createBackoff';
+import { fetchReport, saveResults } from './fetchReport';
+import { planRequests } from './planRequests';
+import { runRequests } from './runRequests';
 
 /**
  * Loads the missing reports, committing each as it arrives. The first sync of a database loads the

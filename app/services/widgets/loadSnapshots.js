@@ -23,7 +23,8 @@ export async function loadSnapshots(connection, { configs, mode, currency }) {
         topApps: hasTopApps
           ? (await loadBreakdown(connection, history, { ...query, metric, dimension: 'app' })).items
           : [],
-        scopeName: getScopeName(scope, apps),
+        // Until the first sync has listed the apps, none is known to be missing.
+        scopeName: getScopeName(scope, apps) ?? (apps.length === 0 ? scope : null),
         isSample: mode === 'demo',
         now: Date.now(),
       }),

@@ -1,5 +1,6 @@
 import { listWidgetConfigs } from '../database/widgetConfigs';
 import { loadSettings } from '../settings';
+
 import { loadSnapshots } from './loadSnapshots';
 
 /** Replaces the widget store's contents. Calls are queued, so the newest state is written last. */
