@@ -23,12 +23,14 @@ export function ThemeProvider({ children }) {
   const fontScale = useFontScale();
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const isMotionReduced = useIsMotionReduced();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
 
   const theme = useMemo(() => {
     const isLargeText = fontScale >= LARGE_TEXT_SCALE;
     const hasSidebar = width >= SIZES.sidebarBreakpoint;
     const contentWidth = hasSidebar ? width - SIZES.sidebar : width;
+    const isWide = contentWidth >= SIZES.wideBreakpoint;
     return {
       scheme,
       colors: COLORS[scheme],
@@ -36,11 +38,12 @@ export function ThemeProvider({ children }) {
       isLargeText,
       isMotionReduced,
       hasSidebar,
-      isWide: contentWidth >= SIZES.wideBreakpoint,
+      isWide,
+      hasTwoPanes: isWide && isLandscape,
       isNarrow: width < SIZES.narrowBreakpoint || isLargeText,
       gutter: width >= SIZES.wideBreakpoint ? SPACING.wideGutter : SPACING.gutter,
     };
-  }, [scheme, fontScale, isMotionReduced, width]);
+  }, [scheme, fontScale, isMotionReduced, width, isLandscape]);
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

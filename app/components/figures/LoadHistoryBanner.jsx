@@ -20,7 +20,7 @@ export function LoadHistoryBanner() {
     <Banner
       tone="accent"
       icon="download-cloud"
-      title="Older sales available"
+      title="Older days not loaded"
       action={{ label: 'Load history', onPress: () => dispatch(requestRefresh()) }}
     />
   );

@@ -46,7 +46,7 @@ function BreakdownRow({ breakdown, index }) {
 export function MetricDetailScreen({ route, navigation }) {
   const { metric } = route.params;
   const { label, isSampleOnly } = METRICS[metric];
-  const { isWide } = useTheme();
+  const { hasTwoPanes } = useTheme();
   const scopeName = useScopeName(useFigureQuery().scope);
   const { figures, isError, refetch } = useFigures();
   const { options, dimension, setDimension, breakdown, shareCsv } = useBreakdown(metric, figures);
@@ -104,7 +104,7 @@ export function MetricDetailScreen({ route, navigation }) {
     ),
   };
 
-  if (isWide && hasBreakdown) {
+  if (hasTwoPanes && hasBreakdown) {
     const listHeader = <View style={styles.listHeader}>{aboveList}</View>;
     return (
       <Screen
@@ -122,7 +122,7 @@ export function MetricDetailScreen({ route, navigation }) {
     );
   }
   return (
-    <Screen header={header} listProps={listProps}>
+    <Screen isFullWidth={hasBreakdown} header={header} listProps={listProps}>
       {controls}
       {chart}
       {aboveList}

@@ -16,7 +16,7 @@ import { TopList } from './TopList';
 const [HEADLINE_METRIC, ...OTHER_METRICS] = METRIC_IDS;
 
 export const FigureCards = memo(function FigureCards({ figures }) {
-  const { isWide } = useTheme();
+  const { isWide, hasTwoPanes } = useTheme();
   const [isExplainingPartial, setIsExplainingPartial] = useState(false);
   const cardProps = { figures, onPartialPress: () => setIsExplainingPartial(true) };
   return (
@@ -29,14 +29,14 @@ export const FigureCards = memo(function FigureCards({ figures }) {
       )}
       <Columns weights={WIDE_COLUMN_WEIGHTS}>
         <HeadlineCard metric={HEADLINE_METRIC} {...cardProps} />
-        {isWide && <TopList figures={figures} />}
+        {hasTwoPanes && <TopList figures={figures} />}
       </Columns>
       <CardGrid>
         {OTHER_METRICS.map((metric) => (
           <SmallCard key={metric} metric={metric} {...cardProps} />
         ))}
       </CardGrid>
-      {!isWide && <TopList figures={figures} />}
+      {!hasTwoPanes && <TopList figures={figures} />}
       {isExplainingPartial && (
         <PartialSheet figures={figures} onClose={() => setIsExplainingPartial(false)} />
       )}

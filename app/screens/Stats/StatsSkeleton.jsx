@@ -9,7 +9,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { CardGrid, WIDE_COLUMN_WEIGHTS } from './CardGrid';
 
 export function StatsSkeleton() {
-  const { isWide } = useTheme();
+  const { isWide, hasTwoPanes } = useTheme();
   return (
     <>
       <Columns weights={WIDE_COLUMN_WEIGHTS}>
@@ -18,7 +18,7 @@ export function StatsSkeleton() {
           <Skeleton width={170} height={40} />
           <Skeleton height={isWide ? 280 : 128} />
         </Card>
-        {isWide && (
+        {hasTwoPanes && (
           <Card style={styles.card}>
             {range(6).map((index) => (
               <Skeleton key={index} height={index === 0 ? 22 : 54} />

@@ -14,7 +14,7 @@ const MAX_SCALE = 1.25;
 
 /** The live preview. On a phone it takes a share of the height, and less with the keyboard up. */
 export function EditorPreview({ config }) {
-  const { isWide } = useTheme();
+  const { hasTwoPanes } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [size, onLayout] = useLayoutSize();
@@ -32,7 +32,7 @@ export function EditorPreview({ config }) {
     <Wallpaper
       isLockScreen={FAMILIES[family].isLockScreen}
       onLayout={onLayout}
-      style={isWide ? { flex: 1 } : { height: windowHeight * heightShare }}
+      style={hasTwoPanes ? { flex: 1 } : { height: windowHeight * heightShare }}
     >
       {snapshot && scale > 0 && <WidgetPreview snapshot={snapshot} scale={scale} />}
     </Wallpaper>

@@ -27,7 +27,7 @@ const FAMILY_OPTIONS = Object.entries(FAMILIES).map(([value, { label }]) => ({ v
 
 export function WidgetEditorScreen({ route, navigation }) {
   const dispatch = useDispatch();
-  const { isWide } = useTheme();
+  const { hasTwoPanes } = useTheme();
   const savedConfigs = useSelector(selectWidgetConfigs);
   const [initialConfig] = useState(
     () => savedConfigs.find(({ id }) => id === route.params.configId) ?? createWidgetConfig(),
@@ -66,12 +66,12 @@ export function WidgetEditorScreen({ route, navigation }) {
           />
         }
       />
-      {!isWide && preview}
+      {!hasTwoPanes && preview}
     </>
   );
 
   return (
-    <Screen header={header} aside={isWide && preview} isFullWidth={isWide}>
+    <Screen header={header} aside={hasTwoPanes && preview} isFullWidth={hasTwoPanes}>
       <SampleDataBanner />
       <ChipRow
         label="Size"

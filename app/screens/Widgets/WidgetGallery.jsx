@@ -11,7 +11,7 @@ import { FAMILIES } from '../../domain/widgets/widgetConfig';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 const GAP = WIDGET_SIZES.medium.width - 2 * WIDGET_SIZES.small.width;
-const MAX_SCALE = 1.2;
+const MAX_SCALE = 1.3;
 const LOCK_TILE_HEIGHT = 96;
 
 function Tile({ snapshot, scale, actionLabel, onPress }) {
@@ -49,10 +49,10 @@ function Tile({ snapshot, scale, actionLabel, onPress }) {
 /** Live previews in a grid of medium-widget columns. `snapshots` is undefined while they load. */
 export function WidgetGallery({ snapshots, actionLabel, onPress }) {
   const styles = useStyles();
-  const { isWide } = useTheme();
+
   const [{ width }, onLayout] = useLayoutSize();
   const columnWidth = WIDGET_SIZES.medium.width + GAP;
-  const columnCount = isWide ? Math.max(2, Math.round(width / columnWidth)) : 1;
+  const columnCount = Math.max(1, Math.round(width / columnWidth));
   const scale = Math.min((width - 1) / (columnCount * columnWidth - GAP), MAX_SCALE);
   return (
     <View style={[styles.grid, { columnGap: Math.max(0, GAP * scale) }]} onLayout={onLayout}>
