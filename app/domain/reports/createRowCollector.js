@@ -1,4 +1,6 @@
 // The one row validator. It takes arrays of cells, however they were split.
+import { formatQuantity } from '../../utils/formatNumbers';
+
 import { REQUIRED_FIELDS } from './columns';
 import { readHeader, resolveDateRanges } from './layout';
 import { mergeGroups } from './mergeGroups';
@@ -31,7 +33,7 @@ function assertCellCount(cells, header, lineNumber, isLastLine) {
   const hint = isLastLine && cells.length < columnCount ? ' The file looks cut off.' : '';
   throw createLineError(
     lineNumber,
-    `the row has ${cells.length} columns, but the header has ${columnCount}.${hint}`,
+    `the row has ${formatQuantity(cells.length, 'column')}, but the header has ${columnCount}.${hint}`,
   );
 }
 

@@ -30,14 +30,14 @@ import { formatPeriodDates, formatPointDates } from '../../utils/formatDates';
 
 import { ScrubOverlay } from './ScrubOverlay';
 
-function describePoint(point, seriesKind, bucketUnit) {
+function describePoint(point, { seriesKind, bucketUnit, averageText }) {
   const dayCount = countSpanDays(toSpan(point));
   if (point.value === null) return 'Not loaded';
   if (point.loadedDayCount < dayCount) return describeLoadedDays({ ...point, dayCount });
   if (point.isSpread) return 'Estimated from a longer report';
   if (point.isIncomplete) return `Part of a ${bucketUnit}`;
   if (point.isContext) return 'Before this period';
-  return seriesKind === 'accumulative' ? 'Running total' : ' ';
+  return seriesKind === 'accumulative' ? 'Running total' : averageText;
 }
 
 export function ChartCard({ metric, figures }) {
@@ -59,6 +59,9 @@ export function ChartCard({ metric, figures }) {
   const chartProps = { points, bucketUnit: figures.bucketUnit, formatValue };
   const dateText = point ? formatPointDates(point) : formatPeriodDates(figures.range);
   const valueText = formatValue((point ?? figure).value, 'exact');
+  const averageText = isSampleOnly
+    ? `${formatValue(figure.value)} on average`
+    : `${formatValue(figure.dailyAverage)} a day on average`;
   const unconvertedText = describeUnconvertedAmounts(figure);
 
   function selectIndex(index) {
@@ -87,7 +90,7 @@ export function ChartCard({ metric, figures }) {
         />
         <AppText variant="caption" color="secondaryText">
           {point
-            ? describePoint(point, seriesKind, figures.bucketUnit)
+            ? describePoint(point, { seriesKind, bucketUnit: figures.bucketUnit, averageText })
             : describeComparison(metric, figures)}
         </AppText>
       </View>
