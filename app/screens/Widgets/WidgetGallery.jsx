@@ -13,10 +13,11 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 const GAP = WIDGET_SIZES.medium.width - 2 * WIDGET_SIZES.small.width;
 const MAX_SCALE = 1.3;
 const LOCK_TILE_HEIGHT = 96;
+const MIN_ONE_LINE_TITLE_WIDTH = 150;
 
 function Tile({ snapshot, scale, actionLabel, onPress }) {
   const styles = useStyles();
-  const { isNarrow, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   const { family, title, subtitle } = snapshot;
   const isHalfWidth = family === 'small' || family === 'circular';
   const width = Math.floor(WIDGET_SIZES[isHalfWidth ? 'small' : 'medium'].width * scale);
@@ -36,7 +37,7 @@ function Tile({ snapshot, scale, actionLabel, onPress }) {
       )}
       <View style={styles.caption}>
         <AppText variant="secondary" weight="semiBold">
-          {isNarrow && isHalfWidth ? title.replace(' · ', '\n') : title}
+          {isLargeText || width < MIN_ONE_LINE_TITLE_WIDTH ? title.replace(' · ', '\n') : title}
         </AppText>
         <AppText variant="caption" color="secondaryText" numberOfLines={2}>
           {subtitle}
