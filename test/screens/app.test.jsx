@@ -29,7 +29,9 @@ async function pullToRefresh() {
   await advanceTime();
 }
 
-afterEach(() => {
+afterEach(async () => {
+  // The app is unmounted by now. Its last timers must run before the fake clock is removed.
+  await advanceTime();
   jest.restoreAllMocks();
 });
 

@@ -16,15 +16,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// Each test starts at NOW. Time then passes at its real speed unless the test advances it.
+// Each test starts at NOW. Time then passes at its real speed unless the test advances it. The
+// clock stays fake between tests, so that work left by one never starts a real timer.
 beforeEach(() => {
   jest.useFakeTimers({
     now: NOW,
     advanceTimers: 1,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
