@@ -19,6 +19,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Europe/London',
     actionTimeout: 30_000,
+    // On a busy machine, a screen that is sliding in can move between a click's press and release.
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getLaunchOptions(),
   },
   webServer: {

@@ -21,7 +21,6 @@ export default {
     use: {
       viewport: { width: Number(width), height },
       deviceScaleFactor: 2,
-      reducedMotion: 'reduce',
     },
   })),
 };
