@@ -21,7 +21,7 @@ async function pickKeyFile(files) {
     const bytes = file.size <= MAX_KEY_FILE_BYTES ? await file.readBytes() : new Uint8Array();
     return { name: file.name, text: new TextDecoder().decode(bytes) };
   } finally {
-    // The picker's copy is the private key, and must not stay in the cache directory.
+    // The picker's copy is the private key, and must not stay on disk.
     file.deleteCopy();
   }
 }
